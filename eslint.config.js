@@ -1,0 +1,129 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+/** The directories of src/ that each layer may import, besides itself. */
+const allowedImportsByLayer = {
+  app: ['features'],
+  features: ['pose', 'sync', 'api', 'services', 'components', 'theme', 'format'],
+  sync: ['api', 'services'],
+  api: ['services'],
+  services: ['pose', 'components', 'theme', 'format'],
+  components: ['theme', 'format'],
+  pose: [],
+  format: [],
+  theme: [],
+};
+
+const importZones = [
+  ...Object.entries(allowedImportsByLayer).map(([layer, allowedLayers]) => ({
+    target: `./src/${layer}/**/!(*.test).*`,
+    from: './src',
+    except: [layer, ...allowedLayers].map((directory) => `./${directory}`),
+  })),
+  {
+    target: ['./index.tsx', './src/**/!(*.test).*'],
+    from: ['./dev', './test', './e2e', './benchmarks', './scripts'],
+    message: 'The release must build without development code.',
+  },
+  { target: './src', from: './server', except: ['./src/rules'] },
+  {
+    target: ['./src/!(services)/**', './src/*.*', './src/services/*.*', './dev/**'],
+    from: './src/services/native',
+    message: 'Only index.tsx imports the native services.',
+  },
+];
+
+const iconBarrel = {
+  name: 'lucide-react-native',
+  allowTypeImports: true,
+  message: 'Import lucide-react-native/icons/<name>: the barrel adds about 2,500 modules.',
+};
+
+const PIXEL_MESSAGE = 'Code that sees camera pixels must not reach the network or storage.';
+
+module.exports = defineConfig([
+  globalIgnores(['server', 'android', 'ios', '**/dist', '**/.expo', '**/*.generated.ts']),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+      'no-restricted-imports': ['error', { paths: [iconBarrel] }],
+      'no-nested-ternary': 'error',
+      eqeqeq: 'error',
+      // TypeScript checks these, and they parse every imported package.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['**/*.test.*', 'test/**', 'e2e/**'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/theme/**', '**/*.test.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\(|white$|black$)/i]',
+          message: 'Take colours from src/theme.',
+        },
+        {
+          selector:
+            ':matches(Property[key.name="fontSize"], JSXAttribute[name.name="fontSize"]) Literal',
+          message: 'Take font sizes from src/theme.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/pose/**', 'src/services/native/camera/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [iconBarrel],
+          patterns: [
+            {
+              group: [
+                '**/api/*',
+                '**/sync/*',
+                '**/ServicesContext',
+                '@react-native-async-storage/*',
+                '@tanstack/*',
+                'expo/fetch',
+                'expo-clipboard',
+                'expo-file-system',
+                'expo-network',
+                'expo-secure-store',
+                'expo-sharing',
+                'node:*',
+                'openapi-fetch',
+              ],
+              message: PIXEL_MESSAGE,
+            },
+          ],
+        },
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...['fetch', 'XMLHttpRequest', 'WebSocket', 'navigator', 'localStorage'].map((name) => ({
+          name,
+          message: PIXEL_MESSAGE,
+        })),
+      ],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+]);

@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The pose models are bundled as assets.
+config.resolver.assetExts.push('tflite', 'data');
+// server/src/rules must resolve date-fns from the app's node_modules, or it is bundled twice.
+config.resolver.blockList.push(/[\\/]server[\\/](node_modules|dist)[\\/]/);
+
+module.exports = config;

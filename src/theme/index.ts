@@ -1,0 +1,5 @@
+export * from './fixedColors';
+export * from './metrics';
+export * from './palettes';
+export * from './ThemeContext';
+export * from './typography';
