@@ -1,0 +1,5 @@
+/** A position in frame pixels. The y axis points down. */
+export interface Point {
+  x: number;
+  y: number;
+}
