@@ -1,3 +1,4 @@
+export * from './figureColors';
 export * from './fixedColors';
 export * from './metrics';
 export * from './palettes';

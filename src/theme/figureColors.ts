@@ -1,0 +1,31 @@
+import type { ColorScheme } from './palettes';
+
+// Tones of each scheme's accent. The `far` ones draw the limbs on the far side of the body.
+const darkFigureColors = {
+  skin: '#B5D9FF',
+  hair: '#2277E0',
+  shirt: '#3DA0FF',
+  leggings: '#1A6FDB',
+  shoe: '#FFFFFF',
+  farSkin: '#5F87B5',
+  farLeggings: '#174E99',
+  farShoe: '#8CA3C0',
+  support: '#76808F',
+};
+
+export type FigureColors = Readonly<typeof darkFigureColors>;
+
+export const figureColors: Readonly<Record<ColorScheme, FigureColors>> = {
+  dark: darkFigureColors,
+  light: {
+    skin: '#7CC7B8',
+    hair: '#0C433C',
+    shirt: '#1B8C7C',
+    leggings: '#0F554C',
+    shoe: '#1B8C7C',
+    farSkin: '#AAD8CF',
+    farLeggings: '#6BA198',
+    farShoe: '#8CC2B9',
+    support: '#9AA5B0',
+  },
+};
