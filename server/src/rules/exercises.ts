@@ -1,0 +1,15 @@
+export const exercises = [
+  'squat',
+  'pushUp',
+  'plank',
+  'highKnees',
+  'jumpingJack',
+  'chairSquat',
+  'lunge',
+  'wallSit',
+  'wallPushUp',
+  'gluteBridge',
+  'chairDip',
+] as const;
+
+export type Exercise = (typeof exercises)[number];
