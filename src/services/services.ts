@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { CameraPermission, PoseCameraProps } from './camera';
 
@@ -114,5 +114,7 @@ export interface Services {
   tokenStorage: TokenStorage;
   wakeLock: WakeLock;
   PoseCamera: ComponentType<PoseCameraProps>;
+  /** Provides the insets and frame that react-native-safe-area-context's hooks return. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   TimePicker: ComponentType<TimePickerProps>;
 }

@@ -3,6 +3,7 @@ export type ColorScheme = 'light' | 'dark';
 const darkPalette = {
   screen: '#000000',
   card: '#111111',
+  sheet: '#161618',
   inset: '#1C1C1E',
   selected: '#282828',
   border: '#1C1C1E',
@@ -19,6 +20,7 @@ const darkPalette = {
 
   accent: '#2B95FF',
   accentFill: '#0074E8',
+  accentDimmed: '#1F6DBE',
   accentTint: '#0D2D52',
   onAccent: '#FFFFFF',
 
@@ -43,6 +45,7 @@ export type Palette = Readonly<Record<ColorName, string>>;
 const lightPalette: Palette = {
   screen: '#F6F8FA',
   card: '#FFFFFF',
+  sheet: '#FFFFFF',
   inset: '#F3F6F8',
   selected: '#E8EEF2',
   border: '#DCE3E8',
@@ -58,6 +61,7 @@ const lightPalette: Palette = {
 
   accent: '#17776A',
   accentFill: '#17776A',
+  accentDimmed: '#6FADA4',
   accentTint: '#DDEFEB',
   onAccent: '#FFFFFF',
 
