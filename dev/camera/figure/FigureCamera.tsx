@@ -1,0 +1,55 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+
+import { exerciseMovements } from '@/components/figure/exercisePoses';
+import type { PoseCameraProps } from '@/services/camera';
+import type { Exercise } from '@rules/exercises';
+
+import { useCameraSettings } from '../cameraSettings';
+import { createPoseFrame, WELL_LIT_LUMA } from './createPoseFrame';
+import { FigureRoom } from './FigureRoom';
+import { getFigureScene } from './figureScene';
+
+const TICK_MS = 40;
+/** A longer tick counts as this long, so that a stalled page does not skip minutes at high speed. */
+const MAX_TICK_MS = 200;
+const DIM_LUMA = 20;
+
+/** Shows a generated figure doing the route's exercise, and reports its keypoints without a model. */
+export function FigureCamera({ isActive, framesPerSecond, onFrame }: PoseCameraProps): ReactNode {
+  const { exercise } = useLocalSearchParams<{ exercise: Exercise }>();
+  const { figureAction, roomLight, speedFactor } = useCameraSettings();
+  const [displayedMs, setDisplayedMs] = useState(0);
+  const clock = useRef({ elapsedMs: 0, nextFrameMs: 0 });
+
+  const advanceClock = useEffectEvent((realMs: number) => {
+    clock.current.elapsedMs += Math.min(realMs, MAX_TICK_MS) * speedFactor;
+    while (clock.current.nextFrameMs <= clock.current.elapsedMs) {
+      const timestampMs = clock.current.nextFrameMs;
+      const { pose, placement } = getFigureScene(exercise, figureAction, timestampMs);
+      const meanLuma = roomLight === 'dim' ? DIM_LUMA : WELL_LIT_LUMA;
+      onFrame(createPoseFrame(pose, { ...placement, timestampMs, meanLuma }));
+      clock.current.nextFrameMs += 1000 / framesPerSecond;
+    }
+    setDisplayedMs(clock.current.elapsedMs);
+  });
+
+  useEffect(() => {
+    if (!isActive) return;
+    let previousMs = performance.now();
+    const interval = setInterval(() => {
+      const nowMs = performance.now();
+      advanceClock(nowMs - previousMs);
+      previousMs = nowMs;
+    }, TICK_MS);
+    return () => clearInterval(interval);
+  }, [isActive]);
+
+  return (
+    <FigureRoom
+      scene={getFigureScene(exercise, figureAction, displayedMs)}
+      support={exerciseMovements[exercise].support}
+      isDim={roomLight === 'dim'}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  getExercisePose,
+  getRepetitionPose,
+  standingPoses,
+} from '@/components/figure/exercisePoses';
+import type { FigurePose } from '@/components/figure/skeleton';
+import type { Exercise } from '@rules/exercises';
+
+import { defaultPlacement, type FigurePlacement } from './createPoseFrame';
+
+export type FigureAction =
+  'exercise' | 'standStill' | 'goShallow' | 'turn' | 'stepOut' | 'standTooClose';
+
+export interface FigureScene {
+  /** Null when the room is empty. */
+  pose: FigurePose | null;
+  placement: FigurePlacement;
+}
+
+/** Visible movement that stays short of every exercise's range threshold. */
+const SHALLOW_DEPTH = 0.12;
+
+/** Faces left, so that the mirrored front camera shows the figure as the form guide does. */
+const normalPlacement: FigurePlacement = { ...defaultPlacement, facing: 'left' };
+/** The frame ends at the shins. */
+const closePlacement: FigurePlacement = {
+  ...normalPlacement,
+  pixelsPerCm: 7.4,
+  floorYPixels: 1520,
+};
+
+function getWorkingPose(exercise: Exercise, elapsedMs: number, depth: number): FigurePose {
+  return exercise === 'plank' || exercise === 'wallSit'
+    ? getExercisePose(exercise, depth)
+    : getRepetitionPose(exercise, elapsedMs, depth);
+}
+
+function getActionPose(
+  exercise: Exercise,
+  action: FigureAction,
+  elapsedMs: number,
+): FigurePose | null {
+  const { view } = getExercisePose(exercise, 0);
+  switch (action) {
+    case 'exercise':
+      return getWorkingPose(exercise, elapsedMs, 1);
+    case 'goShallow':
+      return getWorkingPose(exercise, elapsedMs, SHALLOW_DEPTH);
+    case 'standStill':
+    case 'standTooClose':
+      return standingPoses[view];
+    case 'turn':
+      return standingPoses[view === 'side' ? 'front' : 'side'];
+    case 'stepOut':
+      return null;
+  }
+}
+
+/** Returns what the camera sees at `elapsedMs` while the figure performs `action`. */
+export function getFigureScene(
+  exercise: Exercise,
+  action: FigureAction,
+  elapsedMs: number,
+): FigureScene {
+  return {
+    pose: getActionPose(exercise, action, elapsedMs),
+    placement: action === 'standTooClose' ? closePlacement : normalPlacement,
+  };
+}
