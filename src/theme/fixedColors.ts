@@ -27,4 +27,6 @@ export const posterColors = {
   edge: '#050F1C',
   text: '#FFFFFF',
   textSecondary: '#BBD7FB',
+  flameGradient: ['#FFB23D', '#F4511E'],
+  flameCoreGradient: ['#FFF6CC', '#FFD04D'],
 } as const;
