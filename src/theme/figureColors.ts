@@ -1,4 +1,7 @@
+import { use } from 'react';
+
 import type { ColorScheme } from './palettes';
+import { ThemeContext } from './ThemeContext';
 
 // Tones of each scheme's accent. The `far` ones draw the limbs on the far side of the body.
 const darkFigureColors = {
@@ -29,3 +32,7 @@ export const figureColors: Readonly<Record<ColorScheme, FigureColors>> = {
     support: '#9AA5B0',
   },
 };
+
+export function useFigureColors(): FigureColors {
+  return figureColors[use(ThemeContext)];
+}

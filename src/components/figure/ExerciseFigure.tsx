@@ -1,7 +1,7 @@
-import { use, type ReactNode } from 'react';
-import Svg from 'react-native-svg';
+import type { ReactNode } from 'react';
+import Svg, { Ellipse } from 'react-native-svg';
 
-import { figureColors, ThemeContext } from '@/theme';
+import { useFigureColors } from '@/theme';
 import type { Exercise } from '@rules/exercises';
 
 import { exerciseMovements, getStillPose } from './exercisePoses';
@@ -10,7 +10,9 @@ import { computeFigureBounds } from './figureBounds';
 import { FigureSupport } from './FigureSupport';
 
 /** Side of the square that holds the tallest and the widest still pose. */
-const SHARED_EXTENT_CM = 204;
+const SHARED_EXTENT_CM = 208;
+/** How far the shadow extends below the floor line. */
+const SHADOW_RADIUS_CM = 4;
 
 interface ExerciseFigureProps {
   exercise: Exercise;
@@ -26,12 +28,12 @@ export function ExerciseFigure({
   size,
   hasSharedScale = false,
 }: ExerciseFigureProps): ReactNode {
-  const colors = figureColors[use(ThemeContext)];
+  const colors = useFigureColors();
   const { support } = exerciseMovements[exercise];
   const pose = getStillPose(exercise);
   const { centerX, width, height } = computeFigureBounds([pose], support);
-  const extent = hasSharedScale ? SHARED_EXTENT_CM : Math.max(width, height);
-  const top = hasSharedScale ? -extent : -(extent + height) / 2;
+  const extent = hasSharedScale ? SHARED_EXTENT_CM : Math.max(width, height + SHADOW_RADIUS_CM);
+  const top = hasSharedScale ? SHADOW_RADIUS_CM - extent : (SHADOW_RADIUS_CM - height - extent) / 2;
 
   return (
     <Svg
@@ -40,6 +42,13 @@ export function ExerciseFigure({
       viewBox={`${centerX - extent / 2} ${top} ${extent} ${extent}`}
       aria-hidden
     >
+      <Ellipse
+        cx={centerX}
+        rx={width / 2}
+        ry={SHADOW_RADIUS_CM}
+        fill={colors.support}
+        fillOpacity={0.22}
+      />
       {support && <FigureSupport support={support} color={colors.support} />}
       <FigureBody pose={pose} colors={colors} />
     </Svg>

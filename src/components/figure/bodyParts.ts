@@ -1,7 +1,9 @@
+import type { ColumnMajorTransformMatrix } from 'react-native-svg';
+
 import type { FigureColors } from '@/theme';
 
 import { frontOutlines, limbOutlines, sideOutlines } from './bodyOutlines';
-import { clamp, convertToDegrees, type Point } from './geometry';
+import { addRotatedOffset, clamp, convertToDegrees, type Point } from './geometry';
 import {
   BALL_HEIGHT_CM,
   computeSkeleton,
@@ -15,10 +17,13 @@ import {
 interface BodyPart {
   outline: string;
   colorName: keyof FigureColors;
-  transform: string;
+  /** A matrix, because react-native-svg would parse a string again on each animation frame. */
+  transform: ColumnMajorTransformMatrix;
 }
 
 const TOE_CAP_CM = 7;
+
+const outlinesByView = { side: sideOutlines, front: frontOutlines };
 
 const nearColorNames = { skin: 'skin', leggings: 'leggings', shoe: 'shoe' } as const;
 const farColorNames = { skin: 'farSkin', leggings: 'farLeggings', shoe: 'farShoe' } as const;
@@ -39,9 +44,12 @@ function createPart(
   degrees: number,
   mirrorSign = 1,
 ): BodyPart {
-  const translation = `translate(${pivot.x.toFixed(2)} ${pivot.y.toFixed(2)})`;
-  const transform = `${translation} scale(${mirrorSign} 1) rotate(${(-degrees).toFixed(2)})`;
-  return { outline, colorName, transform };
+  const { x: cosine, y: sine } = addRotatedOffset({ x: 0, y: 0 }, { x: 1, y: 0 }, degrees);
+  return {
+    outline,
+    colorName,
+    transform: [mirrorSign * cosine, sine, -mirrorSign * sine, cosine, pivot.x, pivot.y],
+  };
 }
 
 function getArmParts(pose: FigurePose, skeleton: Skeleton, limbName: LimbName): BodyPart[] {
@@ -52,7 +60,13 @@ function getArmParts(pose: FigurePose, skeleton: Skeleton, limbName: LimbName): 
   return [
     createPart(limbOutlines.upperArm, skin, root, upperDegrees, sign),
     createPart(limbOutlines.forearm, skin, middle, lowerDegrees, sign),
-    createPart(limbOutlines.hand, skin, end, handDegrees, sign),
+    createPart(
+      pose.hasClosedHands ? limbOutlines.closedHand : limbOutlines.openHand,
+      skin,
+      end,
+      handDegrees,
+      sign,
+    ),
   ];
 }
 
@@ -83,25 +97,30 @@ function getLegParts(pose: FigurePose, skeleton: Skeleton, limbName: LimbName): 
     createPart(limbOutlines.ankle, skin, middle, shinDegrees, sign),
     ...getShoeParts(pose, skeleton, limbName),
     createPart(limbOutlines.shin, leggings, middle, shinDegrees, sign),
-    createPart(limbOutlines.thigh, leggings, root, thighDegrees, sign),
+    createPart(outlinesByView[pose.view].thigh, leggings, root, thighDegrees, sign),
   ];
 }
 
 /** Returns the parts that draw `pose`, from the farthest to the nearest. */
 export function getBodyParts(pose: FigurePose): BodyPart[] {
   const skeleton = computeSkeleton(pose);
-  const outlines = pose.view === 'side' ? sideOutlines : frontOutlines;
-  const leftArm = getArmParts(pose, skeleton, 'leftArm');
-  const rightArm = getArmParts(pose, skeleton, 'rightArm');
-  const body = [
+  const outlines = outlinesByView[pose.view];
+  const leftLimbs = [
+    ...getArmParts(pose, skeleton, 'leftArm'),
     ...getLegParts(pose, skeleton, 'leftLeg'),
+  ];
+  const rightLimbs = [
     ...getLegParts(pose, skeleton, 'rightLeg'),
+    ...getArmParts(pose, skeleton, 'rightArm'),
+  ];
+  const trunk = [
     createPart(outlines.pelvis, 'leggings', pose.pelvis, -pose.torsoDegrees),
     createPart(outlines.head, 'skin', skeleton.neck, -pose.headDegrees),
     createPart(outlines.hair, 'hair', skeleton.neck, -pose.headDegrees),
     createPart(outlines.shirt, 'shirt', pose.pelvis, -pose.torsoDegrees),
   ];
-  return pose.view === 'side'
-    ? [...leftArm, ...body, ...rightArm]
-    : [...leftArm, ...rightArm, ...body];
+  if (pose.view === 'side') return [...leftLimbs, ...trunk, ...rightLimbs];
+
+  const shoulders = createPart(frontOutlines.shoulders, 'skin', pose.pelvis, -pose.torsoDegrees);
+  return [...leftLimbs, ...rightLimbs, shoulders, ...trunk];
 }

@@ -23,6 +23,7 @@ export interface FigurePose extends Record<LimbName, LimbAngles> {
   /** Forward lean from upright: 90 is face down, -90 is face up. */
   torsoDegrees: number;
   headDegrees: number;
+  hasClosedHands?: boolean;
 }
 
 export interface LimbJoints {
@@ -46,7 +47,7 @@ export interface Skeleton extends Record<LimbName, LimbJoints> {
 export const TORSO_CM = 50;
 export const ARM: Hinge = { upperCm: 29, lowerCm: 26, bendSign: -1 };
 export const LEG: Hinge = { upperCm: 43, lowerCm: 42, bendSign: 1 };
-const NECK_OFFSET: Point = { x: 0, y: -54 };
+const NECK_OFFSET: Point = { x: 0, y: -55 };
 const HEAD_OFFSET: Point = { x: 0, y: -17 };
 
 // Height of a joint's centre above the surface that it rests on.

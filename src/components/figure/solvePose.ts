@@ -27,6 +27,7 @@ interface PoseConstraints extends Record<LimbName, LimbAngles | PlantedLimb> {
   view?: FigureView;
   torsoDegrees: number;
   headDegrees: number;
+  hasClosedHands?: boolean;
   anchor: Anchor;
 }
 
@@ -36,12 +37,13 @@ function getInitialAngles(limb: LimbAngles | PlantedLimb): LimbAngles {
 
 /** Returns the pose that has its anchor joint and each planted limb at the given position. */
 export function solvePose(constraints: PoseConstraints): FigurePose {
-  const { view = 'side', torsoDegrees, headDegrees, anchor } = constraints;
+  const { view = 'side', torsoDegrees, headDegrees, hasClosedHands, anchor } = constraints;
   const pose: FigurePose = {
     view,
     pelvis: { x: 0, y: 0 },
     torsoDegrees,
     headDegrees,
+    hasClosedHands,
     leftArm: getInitialAngles(constraints.leftArm),
     rightArm: getInitialAngles(constraints.rightArm),
     leftLeg: getInitialAngles(constraints.leftLeg),

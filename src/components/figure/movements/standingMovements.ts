@@ -31,7 +31,8 @@ export const lunge: Movement = {
       anchor: anchorRightFoot(36),
       torsoDegrees: interpolate(0, 6, stepFraction),
       headDegrees: 0,
-      rightArm: [interpolate(-3, -42, depth), interpolate(9, 38, depth), interpolate(9, 44, depth)],
+      hasClosedHands: true,
+      rightArm: [interpolate(-3, -42, depth), interpolate(9, 52, depth), interpolate(9, 56, depth)],
       leftArm: [interpolate(-3, 36, depth), interpolate(9, 132, depth), interpolate(9, 138, depth)],
       rightLeg: [interpolate(3, 87, depth), interpolate(-3, -7, stepFraction), 0],
       leftLeg: {
@@ -53,10 +54,11 @@ export const highKnees: Movement = {
       anchor: { limbName: 'leftLeg', joint: 'tip', position: { x: 13, y: -BALL_HEIGHT_CM } },
       torsoDegrees: interpolate(2, -1, depth),
       headDegrees: 0,
+      hasClosedHands: true,
       rightArm: [
         interpolate(-5, -55, depth),
-        interpolate(85, 25, depth),
-        interpolate(90, 30, depth),
+        interpolate(85, 36, depth),
+        interpolate(90, 40, depth),
       ],
       leftArm: [
         interpolate(-5, 48, depth),
