@@ -20,18 +20,24 @@ export function FigureCamera({ isActive, framesPerSecond, onFrame }: PoseCameraP
   const { exercise } = useLocalSearchParams<{ exercise: Exercise }>();
   const { figureAction, roomLight, speedFactor } = useCameraSettings();
   const [displayedMs, setDisplayedMs] = useState(0);
-  const clock = useRef({ elapsedMs: 0, nextFrameMs: 0 });
+  const clock = useRef({ elapsedMs: 0, lastFrameMs: 0 });
+
+  function sendFrame(timestampMs: number): void {
+    const { pose, placement } = getFigureScene(exercise, figureAction, timestampMs);
+    const meanLuma = roomLight === 'dim' ? DIM_LUMA : WELL_LIT_LUMA;
+    onFrame(createPoseFrame(pose, { ...placement, timestampMs, meanLuma }));
+  }
 
   const advanceClock = useEffectEvent((realMs: number) => {
+    const frameIntervalMs = 1000 / framesPerSecond;
     clock.current.elapsedMs += Math.min(realMs, MAX_TICK_MS) * speedFactor;
-    while (clock.current.nextFrameMs <= clock.current.elapsedMs) {
-      const timestampMs = clock.current.nextFrameMs;
-      const { pose, placement } = getFigureScene(exercise, figureAction, timestampMs);
-      const meanLuma = roomLight === 'dim' ? DIM_LUMA : WELL_LIT_LUMA;
-      onFrame(createPoseFrame(pose, { ...placement, timestampMs, meanLuma }));
-      clock.current.nextFrameMs += 1000 / framesPerSecond;
+    while (clock.current.lastFrameMs + frameIntervalMs <= clock.current.elapsedMs) {
+      clock.current.lastFrameMs += frameIntervalMs;
+      sendFrame(clock.current.lastFrameMs);
     }
-    setDisplayedMs(clock.current.elapsedMs);
+    // A session that receives no frames pauses itself, so a frozen figure repeats its last one.
+    if (speedFactor === 0) sendFrame(clock.current.lastFrameMs);
+    setDisplayedMs(clock.current.lastFrameMs);
   });
 
   useEffect(() => {

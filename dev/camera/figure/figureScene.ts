@@ -6,7 +6,7 @@ import {
 import type { FigurePose } from '@/components/figure/skeleton';
 import type { Exercise } from '@rules/exercises';
 
-import { defaultPlacement, type FigurePlacement } from './createPoseFrame';
+import type { FigurePlacement } from './createPoseFrame';
 
 export type FigureAction =
   'exercise' | 'standStill' | 'goShallow' | 'turn' | 'stepOut' | 'standTooClose';
@@ -20,8 +20,17 @@ export interface FigureScene {
 /** Visible movement that stays short of every exercise's range threshold. */
 const SHALLOW_DEPTH = 0.12;
 
-/** Faces left, so that the mirrored front camera shows the figure as the form guide does. */
-const normalPlacement: FigurePlacement = { ...defaultPlacement, facing: 'left' };
+/** A 3:4 frame, like a phone's. */
+const normalPlacement: FigurePlacement = {
+  widthPixels: 960,
+  heightPixels: 1280,
+  originXPixels: 480,
+  floorYPixels: 1060,
+  pixelsPerCm: 4.3,
+  // The mirrored front camera then shows the figure as the form guide does.
+  facing: 'left',
+};
+
 /** The frame ends at the shins. */
 const closePlacement: FigurePlacement = {
   ...normalPlacement,
