@@ -45,6 +45,7 @@ export const textStyles = {
   callout: createTextStyle(15, 22, 500),
   calloutStrong: createTextStyle(15, 22, 600),
   label: createTextStyle(13, 18, 600),
+  timerLabel: { ...createTextStyle(16, 20, 700, 0.6), textTransform: 'uppercase' },
   section: { ...createTextStyle(13, 18, 700, 0.6), textTransform: 'uppercase' },
   caption: createTextStyle(12, 16, 500),
   captionStrong: createTextStyle(12, 16, 700),
