@@ -1,0 +1,63 @@
+import { type Body, getBody } from '../body';
+import type { ExerciseDefinition } from '../exercises/exerciseDefinition';
+import type { PoseFrame } from '../poseFrame';
+import { prompts } from '../prompts';
+import { findViewFailure, updateWidthRatio } from './cameraView';
+import { type Check, hasFailedFor, hasPassedFor, updateCheck } from './check';
+import { findFramingFailure } from './framing';
+
+/** Keypoints drift at a mean luma near 40, and a usable dark gym measures 51. */
+const MIN_MEAN_LUMA = 42;
+
+/** The frame, light and view checks as of the latest frame. */
+export interface Observation {
+  timestampMs: number;
+  /** Time since the previous frame. It is 0 for the first. */
+  elapsedMs: number;
+  checks: Record<'outOfFrame' | 'lowLight' | 'badAngle', Check>;
+  /** The body to judge, or null unless all three checks pass. */
+  body: Body | null;
+  /** The smoothed measure of the camera view, or null while the body is out of frame. */
+  widthRatio: number | null;
+}
+
+export function observeFrame(
+  definition: ExerciseDefinition,
+  previous: Observation | null,
+  frame: PoseFrame,
+): Observation {
+  // Whole milliseconds sum exactly, so 30 s of frames never rounds down to 29.
+  const timestampMs = Math.round(frame.timestampMs);
+  const elapsedMs = previous === null ? 0 : Math.max(0, timestampMs - previous.timestampMs);
+
+  const body = frame.keypoints && getBody(frame.keypoints, definition.measuredJoints);
+  const framingFailure = body ? findFramingFailure(definition, frame, body) : prompts.nobody;
+  const lightFailure = frame.meanLuma >= MIN_MEAN_LUMA ? null : prompts.tooDark;
+  const widthRatio =
+    body && !framingFailure
+      ? updateWidthRatio(previous?.widthRatio ?? null, body, elapsedMs)
+      : null;
+  const viewFailure =
+    widthRatio === null ? null : findViewFailure(definition.cameraView, widthRatio);
+  const angleFailure = frame.isDeviceUpright ? viewFailure : prompts.phoneNotUpright;
+
+  return {
+    timestampMs,
+    elapsedMs,
+    checks: {
+      outOfFrame: updateCheck(previous?.checks.outOfFrame, framingFailure, elapsedMs),
+      lowLight: updateCheck(previous?.checks.lowLight, lightFailure, elapsedMs),
+      badAngle: updateCheck(previous?.checks.badAngle, angleFailure, elapsedMs),
+    },
+    body: framingFailure || lightFailure || angleFailure ? null : body,
+    widthRatio,
+  };
+}
+
+export function haveAllChecksPassedFor(observation: Observation, durationMs: number): boolean {
+  return Object.values(observation.checks).every((check) => hasPassedFor(check, durationMs));
+}
+
+export function hasAnyCheckFailedFor(observation: Observation, durationMs: number): boolean {
+  return Object.values(observation.checks).some((check) => hasFailedFor(check, durationMs));
+}

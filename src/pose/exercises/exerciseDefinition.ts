@@ -1,0 +1,50 @@
+import type { Body, BodySide, JointName } from '../body';
+import type { Prompt } from '../prompts';
+
+export type CameraView = 'side' | 'front';
+
+/** A condition on the body, and the cue to give while it is not met. */
+export interface PostureRule {
+  isMet: (body: Body) => boolean;
+  cue: Prompt;
+}
+
+interface BaseDefinition {
+  cameraView: CameraView;
+  /** The joints that the measure reads. All of them must be seen. */
+  measuredJoints: readonly JointName[];
+  /** Further required joints. Of these and the measured ones together, 80% must be seen. */
+  supportingJoints: readonly JointName[];
+  /** True when the legs move differently, so the overlay also draws the far side. */
+  usesBothLegs?: boolean;
+  /** The analysis rate, which must sample both ends of the fastest plausible rep. */
+  framesPerSecond: number;
+  /** Rules that hold throughout. The first unmet one gives the cue. */
+  posture: readonly PostureRule[];
+  measureDegrees: (body: Body) => number;
+  /** The value of `measureDegrees` that a rep must pass, or that a hold must stay beyond. */
+  rangeThreshold: number;
+  /** The cue while `rangeThreshold` is not reached. */
+  rangeCue: Prompt;
+}
+
+export interface RepDefinition extends BaseDefinition {
+  mode: 'reps';
+  /** The value of `measureDegrees` beyond which the body is in the start position. */
+  startThreshold: number;
+  /** The cue while the body has not returned to `startThreshold`. */
+  returnCue: Prompt;
+}
+
+export interface HoldDefinition extends BaseDefinition {
+  mode: 'hold';
+  /** Which side of `rangeThreshold` is the held position. */
+  rangeLimit: 'atLeast' | 'atMost';
+}
+
+export type ExerciseDefinition = RepDefinition | HoldDefinition;
+
+/** Returns the sides whose joints are required. In a side view the far one is hidden. */
+export function getJudgedSides(definition: ExerciseDefinition, body: Body): BodySide[] {
+  return definition.cameraView === 'side' ? [body.near] : [body.near, body.far];
+}

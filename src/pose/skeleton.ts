@@ -1,0 +1,42 @@
+import type { Exercise } from '@rules/exercises';
+
+import { getBody, type JointName } from './body';
+import { getJudgedSides } from './exercises/exerciseDefinition';
+import { exerciseDefinitions } from './exercises/exerciseDefinitions';
+import type { Point } from './geometry';
+import { MIN_KEYPOINT_CONFIDENCE } from './checks/framing';
+import type { PoseFrame } from './poseFrame';
+
+export interface Bone {
+  start: Point;
+  end: Point;
+}
+
+const SIDE_BONES: [JointName, JointName][] = [
+  ['shoulder', 'elbow'],
+  ['elbow', 'wrist'],
+  ['shoulder', 'hip'],
+  ['hip', 'knee'],
+  ['knee', 'ankle'],
+  ['ankle', 'toe'],
+];
+
+/** Returns the confidently seen bones of the sides that `exercise` judges, in frame pixels. */
+export function getSkeletonBones(frame: PoseFrame, exercise: Exercise): Bone[] {
+  if (frame.keypoints === null) return [];
+  const definition = exerciseDefinitions[exercise];
+  const body = getBody(frame.keypoints, definition.measuredJoints);
+  const sides = definition.usesBothLegs ? [body.near, body.far] : getJudgedSides(definition, body);
+  const bones = sides.flatMap((side) =>
+    SIDE_BONES.map(([start, end]) => ({ start: side[start], end: side[end] })),
+  );
+  if (sides.length > 1) {
+    bones.push(
+      { start: body.near.shoulder, end: body.far.shoulder },
+      { start: body.near.hip, end: body.far.hip },
+    );
+  }
+  return bones.filter(
+    ({ start, end }) => Math.min(start.confidence, end.confidence) >= MIN_KEYPOINT_CONFIDENCE,
+  );
+}
