@@ -42,7 +42,15 @@ const iconBarrel = {
 const PIXEL_MESSAGE = 'Code that sees camera pixels must not reach the network or storage.';
 
 module.exports = defineConfig([
-  globalIgnores(['server', 'android', 'ios', '**/dist', '**/.expo', '**/*.generated.ts']),
+  globalIgnores([
+    'server',
+    'dev/public',
+    'android',
+    'ios',
+    '**/dist',
+    '**/.expo',
+    '**/*.generated.ts',
+  ]),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
