@@ -1,0 +1,103 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { hasErrorCode } from '@/api/ApiError';
+import { createApi, type Api } from '@/api/createApi';
+import type { Profile } from '@/api/types';
+import type { Credentials, Services } from '@/services/services';
+
+import { ownKeys } from './cache/queryKeys';
+import { createLocalActions, type LocalActions } from './localActions';
+import { loadLocalData, type LocalData } from './localData';
+import { listPending } from './localSession';
+import { sendPosterShares } from './posters';
+import { createProfileActions, type ProfileActions } from './profileActions';
+import { createRetryScheduler } from './retryScheduler';
+import { sendSessions } from './sendSessions';
+import { cachedQueryFormat, posterCandidateFormat } from './storage/formats';
+import { createUserStorage, logStorageError } from './storage/userStorage';
+
+export interface SyncOptions {
+  credentials: Credentials;
+  /** The profile that a sign-in has just returned. */
+  initialProfile?: Profile;
+  /** Called once when the server refuses the token, after the cache has been cleared. */
+  onUnauthorized: () => void;
+}
+
+/** The signed-in user's data on this phone, and its exchange with the server. */
+export interface Sync extends LocalData, LocalActions, ProfileActions {
+  userId: string;
+  api: Api;
+  queryClient: QueryClient;
+  /** Sends what is queued, and resolves with whether no session is left pending. Never rejects. */
+  sendQueue(): Promise<boolean>;
+  stopSending(): void;
+  /** Clears the cache and keeps unsent sessions. Never rejects, nor waits for the network. */
+  signOut(): Promise<void>;
+  /** Deletes the account, then all of its data on the phone. Rejects with an `ApiError`. */
+  deleteAccount(): Promise<void>;
+}
+
+function isRemovedAtSignOut(key: string): boolean {
+  return [cachedQueryFormat, posterCandidateFormat].some(({ name }) => key.includes(`${name}:`));
+}
+
+/** Reads the user's data from the disk. Makes no request. */
+export async function loadSync(
+  services: Pick<Services, 'network' | 'storage'>,
+  { credentials: { userId, token }, initialProfile, onUnauthorized }: SyncOptions,
+): Promise<Sync> {
+  const storage = createUserStorage(services.storage, userId);
+  const localData = await loadLocalData(storage);
+  const { cache, queue, posterShares } = localData;
+  const { queryClient } = cache;
+  if (initialProfile) queryClient.setQueryData(ownKeys.profile, initialProfile);
+
+  // Once the user gives up the token, a 401 to a request that is under way is no news.
+  let isUnauthorizedExpected = false;
+  const api = createApi(services.network, { token, onUnauthorized: handleUnauthorized });
+  const sender = createRetryScheduler(async (signal) => {
+    await sendSessions({ api, cache, queue }, signal);
+    if (!signal.aborted) await sendPosterShares(api, posterShares);
+  });
+
+  async function closeAccount(shouldRemoveKey: (key: string) => boolean): Promise<void> {
+    isUnauthorizedExpected = true;
+    sender.stop();
+    await storage.close(shouldRemoveKey).catch(logStorageError);
+  }
+
+  function handleUnauthorized(): void {
+    if (!isUnauthorizedExpected) void closeAccount(isRemovedAtSignOut).then(onUnauthorized);
+  }
+
+  return {
+    userId,
+    api,
+    queryClient,
+    ...localData,
+    ...createLocalActions(localData, sender.run),
+    ...createProfileActions(api, queryClient),
+    async sendQueue() {
+      await sender.run();
+      return listPending(queue.list()).length === 0;
+    },
+    stopSending: sender.stop,
+    async signOut() {
+      // Signing out must work offline. A token that is not revoked expires unused.
+      void Promise.allSettled([api.deleteToken()]);
+      await closeAccount(isRemovedAtSignOut);
+    },
+    async deleteAccount() {
+      isUnauthorizedExpected = true;
+      try {
+        await api.deleteAccount();
+      } catch (error) {
+        isUnauthorizedExpected = false;
+        if (hasErrorCode(error, 'unauthorized')) handleUnauthorized();
+        throw error;
+      }
+      await closeAccount(() => true);
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import { hasErrorCode } from '@/api/ApiError';
+
+/** The part of a `useQuery` result that screens need. */
+export interface QueryResult<Data> {
+  /** Stays defined when a refetch fails. */
+  data: Data | undefined;
+  error: Error | null;
+  /** Always resolves, also offline. */
+  refetch: () => Promise<unknown>;
+}
+
+/** Hides cached data that the server no longer shows, such as a former teammate's. */
+export function getVisibleData<Data>(query: QueryResult<Data>): Data | undefined {
+  return hasErrorCode(query.error, 'notFound') ? undefined : query.data;
+}

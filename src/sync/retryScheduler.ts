@@ -1,0 +1,54 @@
+import { ApiError } from '@/api/ApiError';
+
+export const FIRST_RETRY_DELAY_MS = 2_000;
+// Reconnecting and returning to the foreground retry at once, so this only bounds a server outage.
+export const MAX_RETRY_DELAY_MS = 300_000;
+
+export interface RetryScheduler {
+  /** Runs the task, after the current run if there is one. Never rejects. */
+  run(): Promise<void>;
+  stop(): void;
+}
+
+function getRetryDelayMs(failureCount: number, error: unknown): number {
+  const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  const retryAfterSeconds = error instanceof ApiError ? error.retryAfterSeconds : undefined;
+  return Math.max(backoffMs, (retryAfterSeconds ?? 0) * 1000);
+}
+
+/** Runs `task` on request, never twice at once, and again with backoff for as long as it rejects. */
+export function createRetryScheduler(task: (signal: AbortSignal) => Promise<void>): RetryScheduler {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  let lastRun = Promise.resolve();
+  let isRunQueued = false;
+  let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function runTask(): Promise<void> {
+    isRunQueued = false;
+    clearTimeout(retryTimer);
+    if (signal.aborted) return;
+    try {
+      await task(signal);
+      failureCount = 0;
+    } catch (error) {
+      failureCount += 1;
+      if (!signal.aborted) retryTimer = setTimeout(run, getRetryDelayMs(failureCount, error));
+    }
+  }
+
+  function run(): Promise<void> {
+    if (!isRunQueued) lastRun = lastRun.then(runTask);
+    isRunQueued = true;
+    return lastRun;
+  }
+
+  return {
+    run,
+    stop() {
+      abortController.abort();
+      clearTimeout(retryTimer);
+    },
+  };
+}

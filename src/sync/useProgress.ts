@@ -1,0 +1,70 @@
+import type { DailyProgress } from '@rules/days';
+import { getCurrentStreak } from '@rules/streaks';
+import { useQuery } from '@tanstack/react-query';
+
+import type { NewSession, Progress } from '@/api/types';
+
+import { getProgressQuery } from './cache/queries';
+import { excludeKnownIds } from './lists';
+import { listPending } from './localSession';
+import { applySessions, mergeProgress, type Earnings } from './merge/progress';
+import { getVisibleData, type QueryResult } from './queryResult';
+import { useSync, useToday } from './SyncContext';
+import { useUnsentSessions } from './useLocalSessions';
+
+export interface SessionOutcome extends Omit<Earnings, 'progress'> {
+  /** The session's day, with the session counted. */
+  dailyRecord: DailyProgress;
+  currentStreak: number;
+}
+
+/** Returns a teammate's progress, or the user's own for today with pending sessions counted. */
+export function useProgress(userId: string): QueryResult<Progress> {
+  const sync = useSync();
+  const today = useToday();
+  const unsentSessions = useUnsentSessions();
+  const query = useQuery(getProgressQuery(sync, userId));
+  const progress = getVisibleData(query);
+  const data =
+    progress && userId === sync.userId
+      ? mergeProgress(progress, listPending(unsentSessions), today)
+      : progress;
+  return { data, error: query.error, refetch: query.refetch };
+}
+
+/** Its `refetch` also sends the queue, as pulling Home down should. */
+export function useOwnProgress(): QueryResult<Progress> {
+  const { userId, sendQueue } = useSync();
+  const { data, error, refetch } = useProgress(userId);
+  return { data, error, refetch: () => Promise.all([sendQueue(), refetch()]) };
+}
+
+/** Returns the user's own progress as the server last reported it. */
+export function useServerProgress(): Progress | undefined {
+  const sync = useSync();
+  return useQuery(getProgressQuery(sync, sync.userId)).data;
+}
+
+/** Returns what the pending sessions will earn. */
+export function usePendingEarnings(): Earnings | undefined {
+  const progress = useServerProgress();
+  const unsentSessions = useUnsentSessions();
+  return progress && applySessions(progress, listPending(unsentSessions));
+}
+
+/** Returns what saving `session` earns, or undefined if no cached progress covers its date. */
+export function useSessionOutcome(session: NewSession): SessionOutcome | undefined {
+  const serverProgress = useServerProgress();
+  const unsentSessions = useUnsentSessions();
+  const today = useToday();
+  if (!serverProgress) return undefined;
+
+  const otherSessions = excludeKnownIds(listPending(unsentSessions), [session]);
+  const previousProgress = applySessions(serverProgress, otherSessions).progress;
+  const { progress, pointsEntries, milestones } = applySessions(previousProgress, [session]);
+  const dailyRecord = progress.dailyRecords.find(
+    ({ localDate }) => localDate === session.localDate,
+  );
+  const currentStreak = getCurrentStreak(progress.streaks, today);
+  return dailyRecord && { dailyRecord, pointsEntries, milestones, currentStreak };
+}
