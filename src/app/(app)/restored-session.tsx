@@ -1,0 +1,1 @@
+export { RestoredSessionScreen as default } from '@/features/session/RestoredSessionScreen';

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { radii, useStyles, type Palette } from '@/theme';
+
+import { Pop } from '../Pop';
+
+const DISC_SIZE = 176;
+
+export function Countdown({ secondsLeft }: { secondsLeft: number }): ReactNode {
+  const styles = useStyles(createStyles);
+  return (
+    <Pop trigger={secondsLeft} peakScale={1.25}>
+      <View accessible role="timer" aria-label={`Starting in ${secondsLeft}`} style={styles.disc}>
+        <Text variant="timer" color="onSuccess" isCentered style={styles.digit}>
+          {secondsLeft}
+        </Text>
+      </View>
+    </Pop>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    disc: {
+      alignSelf: 'center',
+      backgroundColor: palette.success,
+      borderRadius: radii.pill,
+      height: DISC_SIZE,
+      justifyContent: 'center',
+      width: DISC_SIZE,
+    },
+    digit: { letterSpacing: 0 },
+  });

@@ -1,0 +1,46 @@
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import type { SessionStatus } from '@/pose/session/sessionTypes';
+
+import { ButtonRow } from '../ButtonRow';
+import type { Camera } from '../camera/useCamera';
+import type { SessionStore } from '../sessionStore';
+import { CheckLights } from './CheckLights';
+
+interface SetupControlsProps {
+  status: SessionStatus;
+  camera: Camera;
+  dispatch: SessionStore['dispatch'];
+}
+
+export function SetupControls({ status, camera, dispatch }: SetupControlsProps): ReactNode {
+  const isCameraReady = camera.status === 'ready';
+  return (
+    <>
+      {isCameraReady && <CheckLights status={status} />}
+      <ButtonRow>
+        <Button
+          label="Begin"
+          isDisabled={!status.canBegin}
+          onPress={() => dispatch({ type: 'begin' })}
+        />
+        {status.hasStarted && (
+          <Button
+            label="Finish"
+            variant="secondary"
+            icon={Flag}
+            onPress={() => dispatch({ type: 'finish' })}
+          />
+        )}
+      </ButtonRow>
+      <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
+        {isCameraReady
+          ? 'Starts by itself once all three are green'
+          : 'You can begin once the camera is ready'}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
+import { Illustration } from '@/components/Illustration';
+import { StatusMessage } from '@/components/StatusMessage';
+import { Text } from '@/components/Text';
+import { exerciseGuides } from '@/features/exercises/exerciseGuides';
+import type { SessionStatus } from '@/pose/session/sessionTypes';
+import { layout, spacing, usePalette, useStyles, type Palette } from '@/theme';
+import type { Exercise } from '@rules/exercises';
+
+import { Scrim } from '../camera/Scrim';
+import type { Camera } from '../camera/useCamera';
+import { useIsShortScreen } from '../useIsShortScreen';
+import { cameraProblems } from './cameraProblems';
+import { Countdown } from './Countdown';
+
+interface SetupOverlayProps {
+  exercise: Exercise;
+  status: SessionStatus;
+  camera: Camera;
+}
+
+function getHint({ setupHint, phase, canBegin }: SessionStatus): string {
+  if (setupHint) return setupHint.text;
+  if (phase === 'countdown') return 'Get ready';
+  return canBegin ? 'All set' : 'Stay there';
+}
+
+function LoadingMessage({ exercise }: { exercise: Exercise }): ReactNode {
+  const palette = usePalette();
+  const { distanceMinM, distanceMaxM } = exerciseGuides[exercise];
+  return (
+    <StatusMessage
+      drawing={<ExerciseFigure exercise={exercise} size={148} />}
+      title="Getting ready to count"
+      message={`Stand your phone upright, ${distanceMinM}–${distanceMaxM} m away, where it can see your whole body.`}
+    >
+      <ActivityIndicator aria-label="Loading" color={palette.accent} />
+    </StatusMessage>
+  );
+}
+
+/** Lies over the camera picture during setup, or covers it while there is none. */
+export function SetupOverlay({ exercise, status, camera }: SetupOverlayProps): ReactNode {
+  const styles = useStyles(createStyles);
+  const isShortScreen = useIsShortScreen();
+
+  if (camera.status === 'ready') {
+    return (
+      <>
+        <Scrim edge="bottom" style={styles.hint}>
+          <Text variant={isShortScreen ? 'metric' : 'screenTitle'} isCentered>
+            {getHint(status)}
+          </Text>
+        </Scrim>
+        {status.countdownSeconds !== null && <Countdown secondsLeft={status.countdownSeconds} />}
+      </>
+    );
+  }
+
+  const problem = cameraProblems[camera.status];
+  return (
+    <ScrollView style={styles.cover} contentContainerStyle={styles.coverContent}>
+      {camera.status === 'modelLoading' && <LoadingMessage exercise={exercise} />}
+      {problem && (
+        <StatusMessage
+          drawing={<Illustration icon={problem.icon} />}
+          title={problem.title}
+          message={problem.message}
+        >
+          <Button label={problem.actionLabel} onPress={camera[problem.action]} />
+        </StatusMessage>
+      )}
+    </ScrollView>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    hint: { paddingHorizontal: layout.gutter, paddingVertical: spacing.xxs },
+    cover: { ...StyleSheet.absoluteFill, backgroundColor: palette.screen },
+    coverContent: { flexGrow: 1, paddingHorizontal: layout.gutter },
+  });
