@@ -1,0 +1,1 @@
+export { MemberProgressScreen as default } from '@/features/progress/MemberProgressScreen';

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { exerciseGuides } from '@/features/exercises/exerciseGuides';
+import { PendingPill } from '@/features/progress/PendingPill';
+import { formatTimeOfDay } from '@/format/dates';
+import { formatCount, formatDuration } from '@/format/numbers';
+import { useServices } from '@/services/ServicesContext';
+import type { LocalSession } from '@/sync/localSession';
+import { radii, useStyles, type Palette } from '@/theme';
+import { toWholeMinutes } from '@rules/days';
+
+/** A screen reader would read "6:12" as a time of day. */
+function formatSpokenDuration(seconds: number): string {
+  return `${formatCount(toWholeMinutes(seconds), 'minute')} ${formatCount(seconds % 60, 'second')}`;
+}
+
+export function SessionRow({ session }: { session: LocalSession }): ReactNode {
+  const styles = useStyles(createStyles);
+  const { clock } = useServices();
+  const { effectiveSeconds, exercise, reps, startedAt, syncState } = session;
+  const { name } = exerciseGuides[exercise];
+  const startTime = formatTimeOfDay(Date.parse(startedAt), clock.getTimeZone());
+  const result = reps === null ? 'held' : formatCount(reps, 'rep');
+  const isPending = syncState === 'pending';
+  const label = `${name} at ${startTime}, ${result}, ${formatSpokenDuration(effectiveSeconds)}`;
+  return (
+    <View accessible role="group" aria-label={isPending ? `${label}, waiting to send` : label}>
+      <ListRow
+        title={name}
+        subtitle={`${startTime} · ${result}`}
+        leading={
+          <View style={styles.figureTile}>
+            <ExerciseFigure exercise={exercise} size={40} />
+          </View>
+        }
+        trailing={
+          <>
+            {isPending && <PendingPill />}
+            <Text variant="button" isTabular>
+              {formatDuration(effectiveSeconds)}
+            </Text>
+          </>
+        }
+      />
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    figureTile: {
+      backgroundColor: palette.hero,
+      borderCurve: 'continuous',
+      borderRadius: radii.sm,
+      padding: 5,
+    },
+  });
