@@ -1,3 +1,4 @@
+import '@shopify/react-native-skia/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
 import { setUpTests } from 'react-native-reanimated';

@@ -67,6 +67,11 @@ export class Phone {
     await this.screen.getByRole('tab', { name }).click();
   }
 
+  /** Waits for `locator`, and scrolls it clear of the header and the tab bar. */
+  async scrollToCenter(locator: Locator) {
+    await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
+
   /** Sets a checkbox or a select of the control panel. */
   async setControl(label: string, value: boolean | string) {
     if (typeof value === 'boolean') await this.controls.getByLabel(label).setChecked(value);
