@@ -15,6 +15,7 @@ import {
 import { createProgressRoutes } from './progressRoutes';
 import { createHtmlResponse, createJsonResponse, createProblemResponse } from './responses';
 import { FakeProblem, matchOperation, type OperationId, type Routes } from './routes';
+import { createTeamRoutes } from './teamRoutes';
 
 /** With `lostReply` the server handles the request. With any other fault it does not. */
 type Fault = ProblemCode | 'unreachable' | 'lostReply' | 'captivePortal';
@@ -27,7 +28,11 @@ export type FakeApi = ReturnType<typeof createFakeApi>;
 /** Returns an in-memory Tallyfive API. It applies the shared rules, and validates no input. */
 export function createFakeApi(clock: Clock) {
   const store = createFakeStore(clock);
-  const routes: Routes = { ...createAccountRoutes(store), ...createProgressRoutes(store) };
+  const routes: Routes = {
+    ...createAccountRoutes(store),
+    ...createProgressRoutes(store),
+    ...createTeamRoutes(store),
+  };
   const requests: { operationId: OperationId; body: unknown }[] = [];
   const faults = new Map<Target, Fault | null>();
   const replyHolds = new Map<Target, Promise<void>>();

@@ -13,6 +13,8 @@ import {
 import type { Milestone, NewSession, Profile, Progress } from '@/api/types';
 import type { Clock, Credentials } from '@/services/services';
 
+import type { FakeTeam } from './fakeTeams';
+
 export type FakeUserFields = Omit<
   Profile,
   'currentStreak' | 'bestStreak' | 'tier' | 'totalPoints' | 'todayMinMinutes'
@@ -33,12 +35,13 @@ export interface FakeUser extends FakeUserFields {
 export interface FakeStore {
   clock: Clock;
   users: FakeUser[];
+  teams: FakeTeam[];
   userIdsByToken: Map<string, string>;
   signInCodesByEmail: Map<string, string>;
 }
 
 export function createFakeStore(clock: Clock): FakeStore {
-  return { clock, users: [], userIdsByToken: new Map(), signInCodesByEmail: new Map() };
+  return { clock, users: [], teams: [], userIdsByToken: new Map(), signInCodesByEmail: new Map() };
 }
 
 export function issueToken(store: FakeStore, userId: string): string {
