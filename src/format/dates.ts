@@ -6,6 +6,8 @@ import { addDays, type LocalDate } from '@rules/localDate';
 const patternsByStyle = {
   /** "Fri" */
   weekday: 'EEE',
+  /** "Friday" */
+  fullWeekday: 'EEEE',
   /** "22 Jan" */
   short: 'd MMM',
   /** "Friday 22 January" */

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { getErrorMessage } from '@/api/errorMessages';
+import { ConfirmationSheet } from '@/components/ConfirmationSheet';
+
+import type { Confirmation } from './confirmations';
+import { useTeamCommand } from './teamQueries';
+
+interface TeamCommandSheetProps {
+  confirmation: Confirmation;
+  /** Called with the follow-up to show in this sheet, or with null to close it. */
+  onChange: (confirmation: Confirmation | null) => void;
+}
+
+export function TeamCommandSheet({ confirmation, onChange }: TeamCommandSheetProps): ReactNode {
+  const { send, error } = useTeamCommand();
+
+  async function sendCommand(): Promise<void> {
+    if (await send(confirmation.command)) onChange(confirmation.followUp ?? null);
+  }
+
+  return (
+    <ConfirmationSheet
+      {...confirmation.sheetProps}
+      error={error && getErrorMessage(error)}
+      onConfirm={sendCommand}
+      onCancel={() => onChange(null)}
+    />
+  );
+}
