@@ -1,19 +1,29 @@
 import type { Keypoint } from './poseFrame';
 
-export type JointName = 'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee' | 'ankle' | 'toe';
+export type JointName = 'ear' | 'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee' | 'ankle' | 'toe';
 
 export type BodySide = Record<JointName, Keypoint>;
 
-/** The keypoints by name. Left and right are not kept, so no rule depends on mirroring. */
+/** The keypoints by name. */
 export interface Body {
+  left: BodySide;
+  right: BodySide;
   /** The side that the camera sees better. In a side view it is the nearer one. */
   near: BodySide;
   far: BodySide;
 }
 
+/** Below this the model is guessing at a hidden point. */
+const MIN_KEYPOINT_CONFIDENCE = 0.5;
+
+export function isConfident(keypoint: Keypoint): boolean {
+  return keypoint.confidence >= MIN_KEYPOINT_CONFIDENCE;
+}
+
 /** BlazePose lists each joint's left keypoint (`sideOffset` 0) and then its right (1). */
 function getBodySide(keypoints: readonly Keypoint[], sideOffset: 0 | 1): BodySide {
   return {
+    ear: keypoints[7 + sideOffset],
     shoulder: keypoints[11 + sideOffset],
     elbow: keypoints[13 + sideOffset],
     wrist: keypoints[15 + sideOffset],
@@ -34,6 +44,6 @@ export function getBody(
   const left = getBodySide(keypoints, 0);
   const right = getBodySide(keypoints, 1);
   return sumConfidence(left) >= sumConfidence(right)
-    ? { near: left, far: right }
-    : { near: right, far: left };
+    ? { left, right, near: left, far: right }
+    : { left, right, near: right, far: left };
 }

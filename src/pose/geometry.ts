@@ -26,3 +26,10 @@ export function getAngleDegrees(start: Point, vertex: Point, end: Point): number
 export function getTiltDegrees(base: Point, top: Point): number {
   return Math.atan2(Math.abs(top.x - base.x), base.y - top.y) * DEGREES_PER_RADIAN;
 }
+
+/** Returns the distance of `point` from the line through `start` and `end`, negative below it. */
+export function getHeightAboveLine(point: Point, start: Point, end: Point): number {
+  const crossProduct =
+    (end.y - start.y) * (point.x - start.x) - (end.x - start.x) * (point.y - start.y);
+  return (crossProduct * Math.sign(end.x - start.x)) / getDistance(start, end);
+}

@@ -1,10 +1,9 @@
 import type { Exercise } from '@rules/exercises';
 
-import { getBody, type JointName } from './body';
+import { getBody, isConfident, type JointName } from './body';
 import { getJudgedSides } from './exercises/exerciseDefinition';
 import { exerciseDefinitions } from './exercises/exerciseDefinitions';
 import type { Point } from './geometry';
-import { MIN_KEYPOINT_CONFIDENCE } from './checks/framing';
 import type { PoseFrame } from './poseFrame';
 
 export interface Bone {
@@ -36,7 +35,5 @@ export function getSkeletonBones(frame: PoseFrame, exercise: Exercise): Bone[] {
       { start: body.near.hip, end: body.far.hip },
     );
   }
-  return bones.filter(
-    ({ start, end }) => Math.min(start.confidence, end.confidence) >= MIN_KEYPOINT_CONFIDENCE,
-  );
+  return bones.filter(({ start, end }) => isConfident(start) && isConfident(end));
 }

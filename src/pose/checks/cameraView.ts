@@ -1,6 +1,6 @@
 import type { Body } from '../body';
 import type { CameraView } from '../exercises/exerciseDefinition';
-import { getTorsoLengthPixels } from '../exercises/measures';
+import { toTorsoLengths } from '../exercises/measures';
 import { getDistance } from '../geometry';
 import { type Prompt, prompts } from '../prompts';
 
@@ -18,7 +18,7 @@ export function updateWidthRatio(
   body: Body,
   elapsedMs: number,
 ): number {
-  const ratio = getDistance(body.near.shoulder, body.far.shoulder) / getTorsoLengthPixels(body);
+  const ratio = toTorsoLengths(body, getDistance(body.near.shoulder, body.far.shoulder));
   if (previousRatio === null) return ratio;
   return ratio + (previousRatio - ratio) * Math.exp(-elapsedMs / SMOOTHING_TIME_CONSTANT_MS);
 }

@@ -1,10 +1,9 @@
-import type { Body, JointName } from '../body';
+import { type Body, isConfident, type JointName } from '../body';
 import { type ExerciseDefinition, getJudgedSides } from '../exercises/exerciseDefinition';
 import type { Keypoint, PoseFrame } from '../poseFrame';
 import { type Prompt, prompts } from '../prompts';
 
-// A body is in frame when 80% of its required keypoints are seen with a confidence of 0.5.
-export const MIN_KEYPOINT_CONFIDENCE = 0.5;
+/** The share of the required joints that must be seen for the body to be in frame. */
 const MIN_SEEN_FRACTION = 0.8;
 
 /** The model places a joint on the frame's edge up to this fraction of the frame outside it. */
@@ -21,7 +20,7 @@ function findJointFailure(frame: PoseFrame, joint: JointName, keypoint: Keypoint
     return isLegJoint ? prompts.feetCutOff : prompts.upperBodyCutOff;
   }
   if (u < -EDGE_TOLERANCE_FRACTION || u > 1 + EDGE_TOLERANCE_FRACTION) return prompts.offCentre;
-  if (keypoint.confidence >= MIN_KEYPOINT_CONFIDENCE) return null;
+  if (isConfident(keypoint)) return null;
   return isLegJoint ? prompts.legsHidden : prompts.armsHidden;
 }
 

@@ -9,6 +9,15 @@ export interface PostureRule {
   cue: Prompt;
 }
 
+/** A condition on the end position of a rep, which may compare it with the rep's start. */
+export interface EndRule {
+  isMet: (body: Body, startBody: Body) => boolean;
+  cue: Prompt;
+}
+
+/** Returns a joint angle in degrees. */
+export type Measure = (body: Body) => number;
+
 interface BaseDefinition {
   cameraView: CameraView;
   /** The joints that the measure reads. All of them must be seen. */
@@ -21,8 +30,7 @@ interface BaseDefinition {
   framesPerSecond: number;
   /** Rules that hold throughout. The first unmet one gives the cue. */
   posture: readonly PostureRule[];
-  measureDegrees: (body: Body) => number;
-  /** The value of `measureDegrees` that a rep must pass, or that a hold must stay beyond. */
+  /** The measured angle, in degrees, that a rep must pass or that a hold must stay beyond. */
   rangeThreshold: number;
   /** The cue while `rangeThreshold` is not reached. */
   rangeCue: Prompt;
@@ -30,14 +38,19 @@ interface BaseDefinition {
 
 export interface RepDefinition extends BaseDefinition {
   mode: 'reps';
-  /** The value of `measureDegrees` beyond which the body is in the start position. */
+  /** One measure, or one for each limb that counts its own reps. */
+  measures: readonly Measure[];
+  /** The measured angle, in degrees, beyond which the body is in the start position. */
   startThreshold: number;
+  /** Rules that must be met in one frame past `rangeThreshold`. They tell exercises apart. */
+  endPosition: readonly EndRule[];
   /** The cue while the body has not returned to `startThreshold`. */
   returnCue: Prompt;
 }
 
 export interface HoldDefinition extends BaseDefinition {
   mode: 'hold';
+  measure: Measure;
   /** Which side of `rangeThreshold` is the held position. */
   rangeLimit: 'atLeast' | 'atMost';
 }

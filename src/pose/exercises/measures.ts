@@ -1,5 +1,6 @@
+// Lengths are in torso lengths, so that they depend on neither the user's size nor distance.
 import type { Body, BodySide } from '../body';
-import { getAngleDegrees, getDistance, getMidpoint } from '../geometry';
+import { getAngleDegrees, getDistance, getMidpoint, getTiltDegrees, type Point } from '../geometry';
 
 export function getKneeDegrees(side: BodySide): number {
   return getAngleDegrees(side.hip, side.knee, side.ankle);
@@ -17,7 +18,38 @@ export function getShoulderDegrees(side: BodySide): number {
   return getAngleDegrees(side.hip, side.shoulder, side.elbow);
 }
 
-/** Returns the unit of every length that a rule compares, so that distance does not matter. */
-export function getTorsoLengthPixels({ near, far }: Body): number {
-  return getDistance(getMidpoint(near.shoulder, far.shoulder), getMidpoint(near.hip, far.hip));
+/** Returns 0 for an upright torso and 90 for a horizontal one. */
+export function getTorsoTiltDegrees({ near, far }: Body): number {
+  return getTiltDegrees(getMidpoint(near.hip, far.hip), getMidpoint(near.shoulder, far.shoulder));
+}
+
+/** Returns the angle between the two thighs, which is 0 when they are parallel. */
+export function getThighSpreadDegrees({ near, far }: Body): number {
+  const shiftedFarKnee = {
+    x: far.knee.x + near.hip.x - far.hip.x,
+    y: far.knee.y + near.hip.y - far.hip.y,
+  };
+  return getAngleDegrees(near.knee, near.hip, shiftedFarKnee);
+}
+
+export function toTorsoLengths({ near, far }: Body, lengthPixels: number): number {
+  const shoulderCentre = getMidpoint(near.shoulder, far.shoulder);
+  return lengthPixels / getDistance(shoulderCentre, getMidpoint(near.hip, far.hip));
+}
+
+/** Returns how far `point` is above `base`, negative when it is below. */
+export function getHeightTorsos(body: Body, point: Point, base: Point): number {
+  return toTorsoLengths(body, base.y - point.y);
+}
+
+/** Returns the height of the hips above the lower ankle. */
+export function getHipHeightTorsos(body: Body): number {
+  const { near, far } = body;
+  const lowerAnkle = near.ankle.y > far.ankle.y ? near.ankle : far.ankle;
+  return getHeightTorsos(body, getMidpoint(near.hip, far.hip), lowerAnkle);
+}
+
+/** Returns the horizontal distance between the ankles. */
+export function getStanceWidthTorsos(body: Body): number {
+  return toTorsoLengths(body, Math.abs(body.near.ankle.x - body.far.ankle.x));
 }

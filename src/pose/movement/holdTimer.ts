@@ -8,7 +8,7 @@ function findHoldFailure(definition: HoldDefinition, body: Body | null): Prompt 
   if (body === null) return prompts.notInPosition;
   const unmetRule = definition.posture.find((rule) => !rule.isMet(body));
   if (unmetRule) return unmetRule.cue;
-  const excessDegrees = definition.measureDegrees(body) - definition.rangeThreshold;
+  const excessDegrees = definition.measure(body) - definition.rangeThreshold;
   const isInRange = definition.rangeLimit === 'atLeast' ? excessDegrees >= 0 : excessDegrees <= 0;
   return isInRange ? null : definition.rangeCue;
 }

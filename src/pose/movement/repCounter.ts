@@ -1,44 +1,71 @@
-import { hasAnyCheckFailedFor, type Observation } from '../checks/observation';
+import type { Observation } from '../checks/observation';
 import type { RepDefinition } from '../exercises/exerciseDefinition';
-import { prompts } from '../prompts';
+import { type Prompt, prompts } from '../prompts';
 import type { MovementResult } from './movement';
+import { advanceAttempt, type AttemptStep, type RepAttempt } from './repAttempt';
 
 /** Time counts from a completed rep until this long after the last one. */
 const REP_CREDIT_MS = 4000;
 
-/** A shorter failure is a tracking glitch: nobody leaves the frame and returns so quickly. */
-const GLITCH_TOLERANCE_MS = 400;
+/** A shorter break is a tracking glitch: nobody leaves the frame and returns so quickly. */
+const MAX_GLITCH_MS = 450;
+
+/** After this long without an attempt, its cue gives way to "Keep moving". */
+const CUE_LIFETIME_MS = 3000;
 
 export interface RepCounter {
-  stage: 'waiting' | 'started' | 'rangeReached';
+  /** The partial rep of each of the definition's `measures`. */
+  attempts: readonly (RepAttempt | null)[];
+  /** How long a check or the posture has failed. */
+  breakMs: number;
   /** What is left of the last rep's `REP_CREDIT_MS`. */
   remainingCreditMs: number;
+  /** What the latest attempt lacked. */
+  lastCue: { prompt: Prompt; timestampMs: number } | null;
 }
 
-export const initialRepCounter: RepCounter = { stage: 'waiting', remainingCreditMs: 0 };
+export const initialRepCounter: RepCounter = {
+  attempts: [],
+  breakMs: 0,
+  remainingCreditMs: 0,
+  lastCue: null,
+};
+
+function updateLastCue(
+  { lastCue }: RepCounter,
+  steps: readonly AttemptStep[],
+  timestampMs: number,
+): RepCounter['lastCue'] {
+  const prompt = steps.find((step) => step.cue)?.cue;
+  if (prompt) return { prompt, timestampMs };
+  return lastCue && timestampMs - lastCue.timestampMs < CUE_LIFETIME_MS ? lastCue : null;
+}
 
 export function countReps(
   definition: RepDefinition,
   counter: RepCounter,
-  observation: Observation,
+  { body, elapsedMs, timestampMs }: Observation,
 ): MovementResult & { counter: RepCounter } {
-  const { startThreshold, rangeThreshold } = definition;
-  let { stage } = counter;
-  if (observation.body !== null) {
-    const degrees = definition.measureDegrees(observation.body);
-    const depth = (degrees - startThreshold) / (rangeThreshold - startThreshold);
-    if (depth <= 0) stage = 'started';
-    if (depth >= 1 && stage === 'started') stage = 'rangeReached';
-  } else if (hasAnyCheckFailedFor(observation, GLITCH_TOLERANCE_MS)) {
-    stage = 'waiting';
-  }
-  const isRepCompleted = counter.stage === 'rangeReached' && stage === 'started';
-  const inRangeMs = Math.min(counter.remainingCreditMs, observation.elapsedMs);
+  const unmetRule = body && definition.posture.find((rule) => !rule.isMet(body));
+  const isInPosture = body !== null && !unmetRule;
+  const steps = isInPosture
+    ? definition.measures.map((measure, index) =>
+        advanceAttempt(definition, measure, counter.attempts[index] ?? null, body),
+      )
+    : [];
+  const breakMs = isInPosture ? 0 : counter.breakMs + elapsedMs;
+  const keptAttempts = breakMs <= MAX_GLITCH_MS ? counter.attempts : [];
+  const attempts = isInPosture ? steps.map((step) => step.attempt) : keptAttempts;
+
+  const isRepCompleted = steps.some((step) => step.isRepCompleted);
+  const inRangeMs = Math.min(counter.remainingCreditMs, elapsedMs);
   const remainingCreditMs = isRepCompleted ? REP_CREDIT_MS : counter.remainingCreditMs - inRangeMs;
+  const lastCue = updateLastCue(counter, steps, timestampMs);
+  const cue = unmetRule?.cue ?? lastCue?.prompt ?? prompts.notMoving;
   return {
-    counter: { stage, remainingCreditMs },
+    counter: { attempts, breakMs, remainingCreditMs, lastCue },
     inRangeMs,
     isRepCompleted,
-    failure: remainingCreditMs > 0 ? null : prompts.notMoving,
+    failure: remainingCreditMs > 0 ? null : cue,
   };
 }

@@ -1,0 +1,32 @@
+import { createCue } from '../../prompts';
+import type { RepDefinition } from '../exerciseDefinition';
+import { getElbowDegrees, getHipDegrees } from '../measures';
+import { goLowerCue, isTorsoUpright, shoulderDropRule, straightenArmsCue } from '../sharedRules';
+
+/** On all fours the hips are near 90°. The line ends at the knees, so knee push-ups pass. */
+const MIN_HIP_DEGREES = 125;
+
+export const pushUp: RepDefinition = {
+  mode: 'reps',
+  cameraView: 'side',
+  measuredJoints: ['shoulder', 'elbow', 'wrist'],
+  supportingJoints: ['hip', 'knee', 'ankle'],
+  framesPerSecond: 6,
+  posture: [
+    {
+      isMet: (body) => !isTorsoUpright(body),
+      cue: createCue('posture', 'Get down on your hands'),
+    },
+    {
+      isMet: ({ near }) => getHipDegrees(near) >= MIN_HIP_DEGREES,
+      cue: createCue('posture', 'Keep your body straight'),
+    },
+  ],
+  measures: [({ near }) => getElbowDegrees(near)],
+  // Quick push-ups turn at about 150° without locking the elbows.
+  startThreshold: 130,
+  rangeThreshold: 110,
+  endPosition: [shoulderDropRule],
+  rangeCue: goLowerCue,
+  returnCue: straightenArmsCue,
+};

@@ -1,0 +1,37 @@
+import { type Body, isConfident } from '../../body';
+import { createCue } from '../../prompts';
+import type { RepDefinition } from '../exerciseDefinition';
+import { getHipDegrees, getKneeDegrees } from '../measures';
+import { chestUpRule, goLowerCue, hipDropRule, isSplitStance, standUpCue } from '../sharedRules';
+
+/** A squat folds the hips to 120° or less. Only pushing the knees forward leaves 140°. */
+const MAX_END_HIP_DEGREES = 130;
+
+/** Seen obliquely, the near thigh is foreshortened, and the far leg is visible to correct it. */
+function getSeenKneeDegrees({ near, far }: Body): number {
+  const isFarLegSeen = isConfident(far.knee) && isConfident(far.ankle);
+  return isFarLegSeen ? (getKneeDegrees(near) + getKneeDegrees(far)) / 2 : getKneeDegrees(near);
+}
+
+export const squat: RepDefinition = {
+  mode: 'reps',
+  cameraView: 'side',
+  measuredJoints: ['hip', 'knee', 'ankle'],
+  supportingJoints: ['shoulder'],
+  framesPerSecond: 6,
+  posture: [chestUpRule],
+  measures: [getSeenKneeDegrees],
+  startThreshold: 145,
+  rangeThreshold: 110,
+  endPosition: [
+    hipDropRule,
+    { isMet: (body) => !isSplitStance(body), cue: createCue('posture', 'Feet side by side') },
+    {
+      isMet: ({ near, far }) =>
+        Math.max(getHipDegrees(near), getHipDegrees(far)) <= MAX_END_HIP_DEGREES,
+      cue: goLowerCue,
+    },
+  ],
+  rangeCue: goLowerCue,
+  returnCue: standUpCue,
+};
