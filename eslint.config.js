@@ -41,16 +41,52 @@ const iconBarrel = {
 
 const PIXEL_MESSAGE = 'Code that sees camera pixels must not reach the network or storage.';
 
+// Node and Chromium have these features, so no test would fail. The list follows the source of the
+// Hermes version that React Native 0.86 ships, less what Expo polyfills.
+const HERMES_MESSAGE = "Hermes, the phone's JavaScript engine, lacks this feature.";
+
+const staticMembersMissingInHermes = {
+  Array: ['fromAsync'],
+  crypto: ['getRandomValues', 'randomUUID', 'subtle'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Iterator: ['from'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+const methodsMissingInHermes = ['formatRange', 'throwIfAborted', 'toBase64', 'toHex', 'toSorted'];
+
+const hermesPropertyRestrictions = [
+  ...Object.entries(staticMembersMissingInHermes).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property })),
+  ),
+  ...methodsMissingInHermes.map((property) => ({ property })),
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+const hermesSyntaxRestrictions = [
+  // Iterator helpers, as in `map.values().filter(…)`.
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+  'MemberExpression[object.callee.property.name="matchAll"][property.name!="next"]',
+  'Literal[regex.flags=/v/]',
+  'NewExpression[callee.name=/^(FinalizationRegistry|Float16Array|SharedArrayBuffer)$/]',
+  // Intl options that one of the two platforms does not implement.
+  'Property[key.name=/^(compactDisplay|dayPeriod|fractionalSecondDigits|notation|numberingSystem|signDisplay)$/]',
+].map((selector) => ({ selector, message: HERMES_MESSAGE }));
+
 module.exports = defineConfig([
-  globalIgnores([
-    'server',
-    'dev/public',
-    'android',
-    'ios',
-    '**/dist',
-    '**/.expo',
-    '**/*.generated.ts',
-  ]),
+  // The server has its own configuration, but its rules also run on the phone.
+  globalIgnores(['server/*', '!server/src', 'server/src/*', '!server/src/rules']),
+  globalIgnores(['dev/public', 'android', 'ios', '**/dist', '**/.expo', '**/*.generated.ts']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
@@ -74,11 +110,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['index.tsx', 'src/**', 'server/src/rules/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-properties': ['error', ...hermesPropertyRestrictions],
+      'no-restricted-syntax': ['error', ...hermesSyntaxRestrictions],
+    },
+  },
+  {
     files: ['src/**'],
     ignores: ['src/theme/**', '**/*.test.*'],
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...hermesSyntaxRestrictions,
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\(|white$|black$)/i]',
           message: 'Take colours from src/theme.',
