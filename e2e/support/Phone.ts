@@ -55,6 +55,10 @@ export class Phone {
       .and(this.page.locator(':not([aria-hidden="true"] *)'));
   }
 
+  getField(label: string) {
+    return this.screen.getByRole('textbox', { name: label, exact: true });
+  }
+
   async pressButton(name: string | RegExp) {
     await this.getButton(name).click();
   }
@@ -70,6 +74,22 @@ export class Phone {
   /** Waits for `locator`, and scrolls it clear of the header and the tab bar. */
   async scrollToCenter(locator: Locator) {
     await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
+
+  /** Leaves matching API requests unanswered, until `page.unrouteAll()`. */
+  async holdRequests(urlPattern: string) {
+    await this.page.route(urlPattern, () => {});
+  }
+
+  /** Answers matching API requests with a problem, until `page.unrouteAll()`. */
+  async failRequests(urlPattern: string, status: number, code: string) {
+    await this.page.route(urlPattern, (route) =>
+      route.fulfill({
+        status,
+        contentType: 'application/problem+json',
+        json: { status, code, title: code },
+      }),
+    );
   }
 
   /** Sets a checkbox or a select of the control panel. */

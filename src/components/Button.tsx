@@ -60,7 +60,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={runAction}
+      onPress={() => runAction()}
       style={[styles.button, fill && { backgroundColor: palette[fill] }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[content]} />}

@@ -30,7 +30,7 @@ export function IconButton({
     <Touchable
       aria-label={accessibilityLabel}
       disabled={isDisabled}
-      onPress={runAction}
+      onPress={() => runAction()}
       style={[styles.button, variant === 'filled' && styles.filled, isDisabled && styles.disabled]}
     >
       <Icon source={icon} size={22} color={color} />

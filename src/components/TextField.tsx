@@ -7,7 +7,7 @@ import { Field, type FieldProps } from './Field';
 import { getInputBoxStyle } from './inputBoxStyle';
 import { getMaxFontScale } from './Text';
 
-type TextFieldProps = FieldProps & Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'>;
+export type TextFieldProps = FieldProps & Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'>;
 
 export function TextField({ label, hint, error, ...inputProps }: TextFieldProps): ReactNode {
   const palette = usePalette();

@@ -1,0 +1,69 @@
+import Hash from 'lucide-react-native/icons/hash';
+import Mail from 'lucide-react-native/icons/mail';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/Card';
+import { Header } from '@/components/Header';
+import { IconTile } from '@/components/IconTile';
+import { Illustration } from '@/components/Illustration';
+import { ListRow } from '@/components/ListRow';
+import { navigateBack } from '@/components/navigateBack';
+import { Screen } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { StatusMessage } from '@/components/StatusMessage';
+
+const privacyFacts = [
+  {
+    icon: Hash,
+    title: 'Only numbers are sent',
+    subtitle:
+      'The exercise, its times, your reps, how often you were prompted, and your time zone.',
+  },
+  {
+    icon: Users,
+    title: 'Only your team sees them',
+    subtitle: 'Current teammates see your name, minutes, streak and points.',
+  },
+  {
+    icon: Mail,
+    title: 'Your address is private',
+    subtitle: 'We use it for sign-in codes and nothing else. No ads, no trackers.',
+  },
+  {
+    icon: Trash,
+    title: 'Leave whenever you like',
+    subtitle: 'Deleting your account erases your data at once.',
+  },
+];
+
+const credits = [
+  { title: 'BlazePose', subtitle: 'Pose models by Google MediaPipe. Apache License 2.0.' },
+  { title: 'Inter', subtitle: 'Typeface by the Inter Project Authors. SIL Open Font License 1.1.' },
+  { title: 'Lucide', subtitle: 'Icons by the Lucide Contributors. ISC License.' },
+];
+
+export function AboutScreen(): ReactNode {
+  return (
+    <Screen header={<Header title="Privacy and credits" onBack={navigateBack} />}>
+      <StatusMessage
+        drawing={<Illustration icon={ShieldCheck} />}
+        title="Video never leaves your phone"
+        message="Each picture from the camera is checked on your phone and dropped at once. Nothing is recorded."
+      />
+      <Card variant="list">
+        {privacyFacts.map(({ icon, ...fact }) => (
+          <ListRow key={fact.title} leading={<IconTile icon={icon} />} {...fact} />
+        ))}
+      </Card>
+      <SectionHeader title="Credits" />
+      <Card variant="list">
+        {credits.map((credit) => (
+          <ListRow key={credit.title} {...credit} />
+        ))}
+      </Card>
+    </Screen>
+  );
+}
