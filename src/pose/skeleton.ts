@@ -1,7 +1,6 @@
 import type { Exercise } from '@rules/exercises';
 
 import { getBody, isConfident, type JointName } from './body';
-import { getJudgedSides } from './exercises/exerciseDefinition';
 import { exerciseDefinitions } from './exercises/exerciseDefinitions';
 import type { Point } from './geometry';
 import type { PoseFrame } from './poseFrame';
@@ -25,11 +24,12 @@ export function getSkeletonBones(frame: PoseFrame, exercise: Exercise): Bone[] {
   if (frame.keypoints === null) return [];
   const definition = exerciseDefinitions[exercise];
   const body = getBody(frame.keypoints, definition.measuredJoints);
-  const sides = definition.usesBothLegs ? [body.near, body.far] : getJudgedSides(definition, body);
+  const hasBothSides = definition.cameraView === 'front' || definition.usesBothLegs;
+  const sides = hasBothSides ? [body.near, body.far] : [body.near];
   const bones = sides.flatMap((side) =>
     SIDE_BONES.map(([start, end]) => ({ start: side[start], end: side[end] })),
   );
-  if (sides.length > 1) {
+  if (hasBothSides) {
     bones.push(
       { start: body.near.shoulder, end: body.far.shoulder },
       { start: body.near.hip, end: body.far.hip },

@@ -7,7 +7,7 @@ import { type Prompt, prompts } from '../prompts';
 // The width ratio is about 0.13 from the side, 0.40 at 45° and 0.68 from the front. The accepted
 // ranges overlap so that 45° passes as either view.
 const MAX_SIDE_WIDTH_RATIO = 0.55;
-const MIN_FRONT_WIDTH_RATIO = 0.28;
+const MIN_FRONT_WIDTH_RATIO = 0.25;
 
 /** The ratio swings within a rep, so it is averaged over about the length of one. */
 const SMOOTHING_TIME_CONSTANT_MS = 700;

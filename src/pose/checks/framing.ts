@@ -1,5 +1,5 @@
-import { type Body, isConfident, type JointName } from '../body';
-import { type ExerciseDefinition, getJudgedSides } from '../exercises/exerciseDefinition';
+import { type Body, type BodySide, isConfident, type JointName } from '../body';
+import type { ExerciseDefinition } from '../exercises/exerciseDefinition';
 import type { Keypoint, PoseFrame } from '../poseFrame';
 import { type Prompt, prompts } from '../prompts';
 
@@ -30,18 +30,17 @@ export function findFramingFailure(
   frame: PoseFrame,
   body: Body,
 ): Prompt | null {
-  const { measuredJoints, supportingJoints } = definition;
-  const sides = getJudgedSides(definition, body);
-  const listFailures = (joints: readonly JointName[]): Prompt[] =>
-    sides
-      .flatMap((side) => joints.map((joint) => findJointFailure(frame, joint, side[joint])))
-      .filter((failure) => failure !== null);
+  const { measuredJoints, supportingJoints, cameraView } = definition;
+  const listFailures = (side: BodySide, joints: readonly JointName[]): Prompt[] =>
+    joints.flatMap((joint) => findJointFailure(frame, joint, side[joint]) ?? []);
 
-  const measuredFailures = listFailures(measuredJoints);
-  if (measuredFailures.length > 0) return measuredFailures[0];
+  const [measuredFailure] = listFailures(body.near, measuredJoints);
+  if (measuredFailure) return measuredFailure;
 
-  const supportingFailures = listFailures(supportingJoints);
-  const requiredCount = sides.length * (measuredJoints.length + supportingJoints.length);
-  const seenFraction = (requiredCount - supportingFailures.length) / requiredCount;
-  return seenFraction >= MIN_SEEN_FRACTION ? null : supportingFailures[0];
+  const requiredJoints = [...measuredJoints, ...supportingJoints];
+  const requiredSides = cameraView === 'side' ? [body.near] : [body.near, body.far];
+  const failures = requiredSides.flatMap((side) => listFailures(side, requiredJoints));
+  const requiredCount = requiredSides.length * requiredJoints.length;
+  const seenFraction = (requiredCount - failures.length) / requiredCount;
+  return seenFraction >= MIN_SEEN_FRACTION ? null : failures[0];
 }

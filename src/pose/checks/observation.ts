@@ -9,11 +9,16 @@ import { findFramingFailure } from './framing';
 /** Keypoints drift at a mean luma near 40, and a usable dark gym measures 51. */
 const MIN_MEAN_LUMA = 42;
 
+/** Nothing is known about the body during a longer interval between frames, so it earns nothing. */
+const MAX_OBSERVED_GAP_MS = 1000;
+
 /** The frame, light and view checks as of the latest frame. */
 export interface Observation {
   timestampMs: number;
   /** Time since the previous frame. It is 0 for the first. */
   elapsedMs: number;
+  /** The part of `elapsedMs` that can be credited: all of it or none. */
+  observedMs: number;
   checks: Record<'outOfFrame' | 'lowLight' | 'badAngle', Check>;
   /** The body to judge, or null unless all three checks pass. */
   body: Body | null;
@@ -40,16 +45,19 @@ export function observeFrame(
   const viewFailure =
     widthRatio === null ? null : findViewFailure(definition.cameraView, widthRatio);
   const angleFailure = frame.isDeviceUpright ? viewFailure : prompts.phoneNotUpright;
+  const isPassing = !framingFailure && !lightFailure && !angleFailure;
+  const isObserved = isPassing && previous?.body && elapsedMs <= MAX_OBSERVED_GAP_MS;
 
   return {
     timestampMs,
     elapsedMs,
+    observedMs: isObserved ? elapsedMs : 0,
     checks: {
       outOfFrame: updateCheck(previous?.checks.outOfFrame, framingFailure, elapsedMs),
       lowLight: updateCheck(previous?.checks.lowLight, lightFailure, elapsedMs),
       badAngle: updateCheck(previous?.checks.badAngle, angleFailure, elapsedMs),
     },
-    body: framingFailure || lightFailure || angleFailure ? null : body,
+    body: isPassing ? body : null,
     widthRatio,
   };
 }

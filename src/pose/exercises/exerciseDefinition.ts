@@ -1,4 +1,4 @@
-import type { Body, BodySide, JointName } from '../body';
+import type { Body, JointName } from '../body';
 import type { Prompt } from '../prompts';
 
 export type CameraView = 'side' | 'front';
@@ -20,9 +20,9 @@ export type Measure = (body: Body) => number;
 
 interface BaseDefinition {
   cameraView: CameraView;
-  /** The joints that the measure reads. All of them must be seen. */
+  /** The joints that the measure reads. All of them must be seen on the near side. */
   measuredJoints: readonly JointName[];
-  /** Further required joints. Of these and the measured ones together, 80% must be seen. */
+  /** Further required joints. 80% of all required ones must be seen, on both sides from the front. */
   supportingJoints: readonly JointName[];
   /** True when the legs move differently, so the overlay also draws the far side. */
   usesBothLegs?: boolean;
@@ -56,8 +56,3 @@ export interface HoldDefinition extends BaseDefinition {
 }
 
 export type ExerciseDefinition = RepDefinition | HoldDefinition;
-
-/** Returns the sides whose joints are required. In a side view the far one is hidden. */
-export function getJudgedSides(definition: ExerciseDefinition, body: Body): BodySide[] {
-  return definition.cameraView === 'side' ? [body.near] : [body.near, body.far];
-}

@@ -1,5 +1,5 @@
 // Lengths are in torso lengths, so that they depend on neither the user's size nor distance.
-import type { Body, BodySide } from '../body';
+import { type Body, type BodySide, isConfident, type JointName } from '../body';
 import { getAngleDegrees, getDistance, getMidpoint, getTiltDegrees, type Point } from '../geometry';
 
 export function getKneeDegrees(side: BodySide): number {
@@ -49,7 +49,21 @@ export function getHipHeightTorsos(body: Body): number {
   return getHeightTorsos(body, getMidpoint(near.hip, far.hip), lowerAnkle);
 }
 
-/** Returns the horizontal distance between the ankles. */
 export function getStanceWidthTorsos(body: Body): number {
-  return toTorsoLengths(body, Math.abs(body.near.ankle.x - body.far.ankle.x));
+  return toTorsoLengths(body, getDistance(body.near.ankle, body.far.ankle));
+}
+
+/** Returns how far the hand is behind the hip of a seated body, whose knees are in front. */
+export function getHandSetbackTorsos(body: Body): number {
+  const { wrist, hip, knee } = body.near;
+  return toTorsoLengths(body, (hip.x - wrist.x) * Math.sign(knee.x - hip.x));
+}
+
+/** Returns the mean of both sides' angles, or the near side's while `farJoint` is hidden. */
+export function averageSeenSides(
+  { near, far }: Body,
+  getDegrees: (side: BodySide) => number,
+  farJoint: JointName,
+): number {
+  return isConfident(far[farJoint]) ? (getDegrees(near) + getDegrees(far)) / 2 : getDegrees(near);
 }

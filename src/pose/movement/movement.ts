@@ -1,10 +1,14 @@
 import type { Prompt } from '../prompts';
 
+/** A shorter break is a tracking glitch: nobody leaves the frame and returns so quickly. */
+export const MAX_GLITCH_MS = 450;
+
 /** What the rep counter or the hold timer makes of one frame. */
 export interface MovementResult {
-  /** The part of the interval since the previous frame in which the range of motion was met. */
-  inRangeMs: number;
+  earnedMs: number;
   isRepCompleted: boolean;
+  /** Whether the time that follows is effective, if nothing changes. */
+  isCounting: boolean;
   /** Why the range of motion is not met now, or null when it is. */
   failure: Prompt | null;
 }

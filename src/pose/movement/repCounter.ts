@@ -1,14 +1,11 @@
 import type { Observation } from '../checks/observation';
 import type { RepDefinition } from '../exercises/exerciseDefinition';
 import { type Prompt, prompts } from '../prompts';
-import type { MovementResult } from './movement';
+import { MAX_GLITCH_MS, type MovementResult } from './movement';
 import { advanceAttempt, type AttemptStep, type RepAttempt } from './repAttempt';
 
 /** Time counts from a completed rep until this long after the last one. */
 const REP_CREDIT_MS = 4000;
-
-/** A shorter break is a tracking glitch: nobody leaves the frame and returns so quickly. */
-const MAX_GLITCH_MS = 450;
 
 /** After this long without an attempt, its cue gives way to "Keep moving". */
 const CUE_LIFETIME_MS = 3000;
@@ -44,7 +41,7 @@ function updateLastCue(
 export function countReps(
   definition: RepDefinition,
   counter: RepCounter,
-  { body, elapsedMs, timestampMs }: Observation,
+  { body, elapsedMs, observedMs, timestampMs }: Observation,
 ): MovementResult & { counter: RepCounter } {
   const unmetRule = body && definition.posture.find((rule) => !rule.isMet(body));
   const isInPosture = body !== null && !unmetRule;
@@ -58,14 +55,16 @@ export function countReps(
   const attempts = isInPosture ? steps.map((step) => step.attempt) : keptAttempts;
 
   const isRepCompleted = steps.some((step) => step.isRepCompleted);
-  const inRangeMs = Math.min(counter.remainingCreditMs, elapsedMs);
-  const remainingCreditMs = isRepCompleted ? REP_CREDIT_MS : counter.remainingCreditMs - inRangeMs;
+  const remainingCreditMs = isRepCompleted
+    ? REP_CREDIT_MS
+    : Math.max(0, counter.remainingCreditMs - elapsedMs);
   const lastCue = updateLastCue(counter, steps, timestampMs);
   const cue = unmetRule?.cue ?? lastCue?.prompt ?? prompts.notMoving;
   return {
     counter: { attempts, breakMs, remainingCreditMs, lastCue },
-    inRangeMs,
+    earnedMs: Math.min(counter.remainingCreditMs, observedMs),
     isRepCompleted,
+    isCounting: remainingCreditMs > 0 && body !== null,
     failure: remainingCreditMs > 0 ? null : cue,
   };
 }

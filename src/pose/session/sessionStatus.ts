@@ -1,7 +1,7 @@
 import { type Check, hasFailedFor, hasPassedFor } from '../checks/check';
 import type { Observation } from '../checks/observation';
 import { exerciseDefinitions } from '../exercises/exerciseDefinitions';
-import type { Prompt } from '../prompts';
+import { type Prompt, prompts } from '../prompts';
 import { PROMPT_DELAY_MS } from './promptSchedule';
 import { hasReachedTimeLimit } from './runningPhase';
 import type { SessionResult, SessionState, SessionStatus, TrafficLight } from './sessionTypes';
@@ -27,9 +27,13 @@ function getSetupHint({ checks }: Observation): Prompt | null {
 }
 
 function getFramesPerSecond({ exercise, stage, observation }: SessionState): number {
-  if (stage.phase === 'setup' || stage.phase === 'countdown') return SETUP_FRAMES_PER_SECOND;
-  const isAbsent = observation && hasFailedFor(observation.checks.outOfFrame, PROMPT_DELAY_MS);
-  return isAbsent ? ABSENT_FRAMES_PER_SECOND : exerciseDefinitions[exercise].framesPerSecond;
+  const framing = observation?.checks.outOfFrame;
+  if (framing?.failure === prompts.nobody && hasFailedFor(framing, PROMPT_DELAY_MS)) {
+    return ABSENT_FRAMES_PER_SECOND;
+  }
+  return stage.phase === 'running'
+    ? exerciseDefinitions[exercise].framesPerSecond
+    : SETUP_FRAMES_PER_SECOND;
 }
 
 export function getSessionResult({ exercise, totals }: SessionState): SessionResult {
@@ -60,7 +64,7 @@ export function getSessionStatus(state: SessionState): SessionStatus {
     effectiveSeconds,
     totalSeconds,
     reps,
-    isCounting: Boolean(workout?.isInRange && observation?.body),
+    isCounting: workout?.isCounting ?? false,
     prompt: workout?.promptSchedule.shownPrompt ?? null,
     canContinue: !hasReachedTimeLimit(totals),
     framesPerSecond: getFramesPerSecond(state),

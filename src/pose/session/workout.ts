@@ -1,7 +1,8 @@
 import { type Check, updateCheck } from '../checks/check';
-import { haveAllChecksPassedFor, type Observation } from '../checks/observation';
+import type { Observation } from '../checks/observation';
 import type { ExerciseDefinition } from '../exercises/exerciseDefinition';
-import { timeHold } from '../movement/holdTimer';
+import { type HoldTimer, initialHoldTimer, timeHold } from '../movement/holdTimer';
+import type { MovementResult } from '../movement/movement';
 import { countReps, initialRepCounter, type RepCounter } from '../movement/repCounter';
 import type { Prompt } from '../prompts';
 import {
@@ -10,18 +11,16 @@ import {
   type PromptSchedule,
 } from './promptSchedule';
 
-/** Nothing is known about the body during a longer interval between frames, so it earns nothing. */
-const MAX_CREDITED_GAP_MS = 1000;
-
 /** Time to do a first rep, or to get into a hold, before the range of motion can fail. */
 const RANGE_GRACE_MS = 4000;
 
 /** The state of one uninterrupted run, from a start or resume to the next pause. */
 export interface Workout {
   elapsedMs: number;
-  /** Unused by a hold. */
+  /** The exercise's mode decides which of `counter` and `timer` advances. */
   counter: RepCounter;
-  isInRange: boolean;
+  timer: HoldTimer;
+  isCounting: boolean;
   /** The range of motion as the prompts see it: it also passes during `RANGE_GRACE_MS`. */
   rangeCheck: Check;
   promptSchedule: PromptSchedule;
@@ -30,16 +29,25 @@ export interface Workout {
 export const initialWorkout: Workout = {
   elapsedMs: 0,
   counter: initialRepCounter,
-  isInRange: false,
+  timer: initialHoldTimer,
+  isCounting: false,
   rangeCheck: { failure: null, durationMs: 0 },
   promptSchedule: initialPromptSchedule,
 };
 
-export interface WorkoutStep {
+export interface WorkoutStep extends Pick<MovementResult, 'earnedMs' | 'isRepCompleted'> {
   workout: Workout;
-  earnedMs: number;
-  isRepCompleted: boolean;
   firedPrompt: Prompt | null;
+}
+
+function judgeMovement(
+  definition: ExerciseDefinition,
+  { counter, timer }: Workout,
+  observation: Observation,
+): MovementResult & Pick<Workout, 'counter' | 'timer'> {
+  return definition.mode === 'reps'
+    ? { timer, ...countReps(definition, counter, observation) }
+    : { counter, ...timeHold(definition, timer, observation) };
 }
 
 /** Judges one frame of a running session. */
@@ -48,32 +56,22 @@ export function advanceWorkout(
   workout: Workout,
   observation: Observation,
 ): WorkoutStep {
-  const intervalMs = observation.elapsedMs;
-  const elapsedMs = workout.elapsedMs + intervalMs;
-  const { counter, inRangeMs, isRepCompleted, failure } =
-    definition.mode === 'reps'
-      ? countReps(definition, workout.counter, observation)
-      : { ...timeHold(definition, workout.isInRange, observation), counter: workout.counter };
-
+  const { counter, timer, earnedMs, isRepCompleted, isCounting, failure } = judgeMovement(
+    definition,
+    workout,
+    observation,
+  );
+  const elapsedMs = workout.elapsedMs + observation.elapsedMs;
   const promptedFailure = elapsedMs < RANGE_GRACE_MS ? null : failure;
-  const rangeCheck = updateCheck(workout.rangeCheck, promptedFailure, intervalMs);
+  const rangeCheck = updateCheck(workout.rangeCheck, promptedFailure, observation.elapsedMs);
   const { schedule, firedPrompt } = advancePromptSchedule(
     workout.promptSchedule,
     { ...observation.checks, smallRange: rangeCheck },
     observation.timestampMs,
   );
-  const isIntervalObserved =
-    intervalMs <= MAX_CREDITED_GAP_MS && haveAllChecksPassedFor(observation, intervalMs);
-
   return {
-    workout: {
-      elapsedMs,
-      counter,
-      isInRange: failure === null,
-      rangeCheck,
-      promptSchedule: schedule,
-    },
-    earnedMs: isIntervalObserved ? inRangeMs : 0,
+    workout: { elapsedMs, counter, timer, isCounting, rangeCheck, promptSchedule: schedule },
+    earnedMs,
     isRepCompleted,
     firedPrompt,
   };

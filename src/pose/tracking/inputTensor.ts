@@ -9,6 +9,14 @@ export interface InputTensor {
   valueByByte: Float32Array;
 }
 
+interface ColumnRange {
+  first: number;
+  last: number;
+}
+
+/** Keeps accumulated rounding from carrying a sample across the image's edge. */
+const EDGE_INSET_PIXELS = 1e-6;
+
 /** Allocates a tensor whose values run from `blackValue` to 1. */
 export function createInputTensor(sizePixels: number, blackValue: number): InputTensor {
   'worklet';
@@ -29,19 +37,31 @@ export function fillInputTensor(tensor: InputTensor, image: SourceImage, region:
   const stepY = (Math.sin(region.rotationRadians) * region.sizePixels) / sizePixels;
   const origin = mapToFrame(region, 0.5 / sizePixels, 0.5 / sizePixels);
 
+  // Returns the columns between which `start + column * step` lies within 0 to `limit`.
+  const clipColumns = (start: number, step: number, limit: number): ColumnRange => {
+    const entry = (EDGE_INSET_PIXELS - start) / step;
+    const exit = (limit - EDGE_INSET_PIXELS - start) / step;
+    return { first: Math.ceil(Math.min(entry, exit)), last: Math.floor(Math.max(entry, exit)) };
+  };
+
   values.fill(valueByByte[0]);
-  let targetIndex = 0;
   for (let row = 0; row < sizePixels; row += 1) {
-    let x = origin.x - row * stepY;
-    let y = origin.y + row * stepX;
-    for (let column = 0; column < sizePixels; column += 1) {
-      if (x >= 0 && y >= 0 && x < widthPixels && y < heightPixels) {
-        const sourceIndex = ((y | 0) * widthPixels + (x | 0)) * CHANNEL_COUNT;
-        values[targetIndex] = valueByByte[pixels[sourceIndex]];
-        values[targetIndex + 1] = valueByByte[pixels[sourceIndex + 1]];
-        values[targetIndex + 2] = valueByByte[pixels[sourceIndex + 2]];
-      }
-      targetIndex += CHANNEL_COUNT;
+    // Each row is clipped once, because the inner loop is most of the app's JavaScript time.
+    const rowX = origin.x - row * stepY;
+    const rowY = origin.y + row * stepX;
+    const rangeX = clipColumns(rowX, stepX, widthPixels);
+    const rangeY = clipColumns(rowY, stepY, heightPixels);
+    const firstColumn = Math.max(0, rangeX.first, rangeY.first);
+    const lastColumn = Math.min(sizePixels - 1, rangeX.last, rangeY.last);
+
+    let x = rowX + firstColumn * stepX;
+    let y = rowY + firstColumn * stepY;
+    const lastIndex = (row * sizePixels + lastColumn) * 3;
+    for (let index = (row * sizePixels + firstColumn) * 3; index <= lastIndex; index += 3) {
+      const sourceIndex = ((y | 0) * widthPixels + (x | 0)) * 3;
+      values[index] = valueByByte[pixels[sourceIndex]];
+      values[index + 1] = valueByByte[pixels[sourceIndex + 1]];
+      values[index + 2] = valueByByte[pixels[sourceIndex + 2]];
       x += stepX;
       y += stepY;
     }

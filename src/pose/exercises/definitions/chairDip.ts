@@ -2,16 +2,19 @@ import type { Body } from '../../body';
 import { getTiltDegrees } from '../../geometry';
 import { createCue } from '../../prompts';
 import type { RepDefinition } from '../exerciseDefinition';
-import { getElbowDegrees } from '../measures';
+import { getElbowDegrees, getHandSetbackTorsos } from '../measures';
 import { goLowerCue, isTorsoUpright, shoulderDropRule, straightenArmsCue } from '../sharedRules';
 
-/** Straight legs slope 45° from vertical at the top of a dip, and standing ones under 20°. */
-const MIN_THIGH_TILT_DEGREES = 30;
+/** Straight legs slope 45° from vertical at the top of a dip, and standing ones under 15°. */
+const MIN_THIGH_TILT_DEGREES = 25;
 
 /** Returns whether the legs are in front of the hips, and the hands behind and below. */
-function isSupportedFromBehind({ near: { elbow, wrist, hip, knee } }: Body): boolean {
-  const areHandsBehind = Math.sign(wrist.x - hip.x) !== Math.sign(knee.x - hip.x);
-  return areHandsBehind && wrist.y > elbow.y && getTiltDegrees(knee, hip) >= MIN_THIGH_TILT_DEGREES;
+function isSupportedFromBehind(body: Body): boolean {
+  const { near, far } = body;
+  const areLegsForward = [near, far].every(
+    ({ hip, knee }) => getTiltDegrees(knee, hip) >= MIN_THIGH_TILT_DEGREES,
+  );
+  return areLegsForward && getHandSetbackTorsos(body) > 0 && near.wrist.y > near.elbow.y;
 }
 
 export const chairDip: RepDefinition = {
@@ -19,7 +22,7 @@ export const chairDip: RepDefinition = {
   cameraView: 'side',
   measuredJoints: ['shoulder', 'elbow', 'wrist'],
   supportingJoints: ['hip', 'knee', 'ankle'],
-  framesPerSecond: 6,
+  framesPerSecond: 5,
   posture: [
     {
       isMet: (body) => isTorsoUpright(body) && isSupportedFromBehind(body),

@@ -34,7 +34,7 @@ export const gluteBridge: RepDefinition = {
   cameraView: 'side',
   measuredJoints: ['shoulder', 'hip', 'knee'],
   supportingJoints: ['ankle', 'elbow'],
-  framesPerSecond: 5,
+  framesPerSecond: 4,
   posture: [
     { isMet: isLyingWithKneesUp, cue: createCue('posture', 'Lie on your back, knees bent') },
   ],

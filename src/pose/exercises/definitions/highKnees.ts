@@ -1,21 +1,26 @@
 import type { Body } from '../../body';
 import { createCue } from '../../prompts';
 import type { RepDefinition } from '../exerciseDefinition';
-import { getHeightTorsos, getHipDegrees, getHipHeightTorsos } from '../measures';
+import { getHeightTorsos, getHipDegrees, getKneeDegrees, getThighSpreadDegrees } from '../measures';
 import { standingTallRule } from '../sharedRules';
 
-/** A thigh raised to the range threshold lifts its foot by at least 0.35 torsos. */
-const MIN_FOOT_LIFT_TORSOS = 0.25;
+/** With one knee raised the thighs are 45° or more apart. In a squat they are within 25°. */
+const MIN_THIGH_SPREAD_DEGREES = 35;
 
-/** The hips are about 1.6 torsos high on a straight leg, and 1.1 in a squat or a lunge. */
-const MIN_HIP_HEIGHT_FRACTION = 0.8;
+/** The supporting leg measures 140° or more. A lunge bends both knees further. */
+const MIN_SUPPORTING_KNEE_DEGREES = 125;
+
+/** A raised knee lifts its foot by 0.45 torsos or more. A straight-legged lunge lifts neither. */
+const MIN_FOOT_LIFT_TORSOS = 0.3;
 
 const kneesHigherCue = createCue('shallow', 'Lift your knees higher');
 
-function isOnOneLeg(body: Body, startBody: Body): boolean {
+function isOnOneLeg(body: Body): boolean {
+  const { left, right } = body;
   return (
-    Math.abs(getHeightTorsos(body, body.near.ankle, body.far.ankle)) >= MIN_FOOT_LIFT_TORSOS &&
-    getHipHeightTorsos(body) >= MIN_HIP_HEIGHT_FRACTION * getHipHeightTorsos(startBody)
+    getThighSpreadDegrees(body) >= MIN_THIGH_SPREAD_DEGREES &&
+    Math.max(getKneeDegrees(left), getKneeDegrees(right)) >= MIN_SUPPORTING_KNEE_DEGREES &&
+    Math.abs(getHeightTorsos(body, left.ankle, right.ankle)) >= MIN_FOOT_LIFT_TORSOS
   );
 }
 
@@ -25,10 +30,12 @@ export const highKnees: RepDefinition = {
   measuredJoints: ['shoulder', 'hip', 'knee'],
   supportingJoints: ['ankle'],
   usesBothLegs: true,
-  framesPerSecond: 10,
+  framesPerSecond: 12,
   posture: [standingTallRule],
   measures: [({ left }) => getHipDegrees(left), ({ right }) => getHipDegrees(right)],
-  startThreshold: 145,
+  // The thighs cross at about 138°. Ending a rep there keeps two raises apart even when the model
+  // assigns both to the same leg.
+  startThreshold: 130,
   rangeThreshold: 125,
   endPosition: [{ isMet: isOnOneLeg, cue: kneesHigherCue }],
   rangeCue: kneesHigherCue,

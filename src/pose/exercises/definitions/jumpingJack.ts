@@ -1,6 +1,6 @@
 import { createCue } from '../../prompts';
 import type { RepDefinition } from '../exerciseDefinition';
-import { getShoulderDegrees, getStanceWidthTorsos } from '../measures';
+import { averageSeenSides, getShoulderDegrees, getStanceWidthTorsos } from '../measures';
 import { standingTallRule } from '../sharedRules';
 
 /** A jump widens the stance by 0.8 torsos or more, and a step to the side by 0.4. */
@@ -12,9 +12,9 @@ export const jumpingJack: RepDefinition = {
   // The wrists are not required, because raised hands often leave the top of the frame.
   measuredJoints: ['shoulder', 'elbow', 'hip', 'ankle'],
   supportingJoints: ['knee'],
-  framesPerSecond: 10,
+  framesPerSecond: 8,
   posture: [standingTallRule],
-  measures: [({ left, right }) => (getShoulderDegrees(left) + getShoulderDegrees(right)) / 2],
+  measures: [(body) => averageSeenSides(body, getShoulderDegrees, 'elbow')],
   startThreshold: 70,
   rangeThreshold: 105,
   endPosition: [

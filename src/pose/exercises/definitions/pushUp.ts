@@ -11,7 +11,7 @@ export const pushUp: RepDefinition = {
   cameraView: 'side',
   measuredJoints: ['shoulder', 'elbow', 'wrist'],
   supportingJoints: ['hip', 'knee', 'ankle'],
-  framesPerSecond: 6,
+  framesPerSecond: 7,
   posture: [
     {
       isMet: (body) => !isTorsoUpright(body),

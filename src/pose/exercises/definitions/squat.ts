@@ -1,26 +1,20 @@
-import { type Body, isConfident } from '../../body';
 import { createCue } from '../../prompts';
 import type { RepDefinition } from '../exerciseDefinition';
-import { getHipDegrees, getKneeDegrees } from '../measures';
+import { averageSeenSides, getHipDegrees, getKneeDegrees } from '../measures';
 import { chestUpRule, goLowerCue, hipDropRule, isSplitStance, standUpCue } from '../sharedRules';
 
 /** A squat folds the hips to 120° or less. Only pushing the knees forward leaves 140°. */
 const MAX_END_HIP_DEGREES = 130;
-
-/** Seen obliquely, the near thigh is foreshortened, and the far leg is visible to correct it. */
-function getSeenKneeDegrees({ near, far }: Body): number {
-  const isFarLegSeen = isConfident(far.knee) && isConfident(far.ankle);
-  return isFarLegSeen ? (getKneeDegrees(near) + getKneeDegrees(far)) / 2 : getKneeDegrees(near);
-}
 
 export const squat: RepDefinition = {
   mode: 'reps',
   cameraView: 'side',
   measuredJoints: ['hip', 'knee', 'ankle'],
   supportingJoints: ['shoulder'],
-  framesPerSecond: 6,
+  framesPerSecond: 5,
   posture: [chestUpRule],
-  measures: [getSeenKneeDegrees],
+  // Seen obliquely, the near thigh is foreshortened, and the far leg is visible to correct it.
+  measures: [(body) => averageSeenSides(body, getKneeDegrees, 'knee')],
   startThreshold: 145,
   rangeThreshold: 110,
   endPosition: [

@@ -1,15 +1,15 @@
 import type { Body } from '../../body';
-import { getAngleDegrees, getTiltDegrees } from '../../geometry';
+import { getTiltDegrees } from '../../geometry';
 import { createCue } from '../../prompts';
 import type { HoldDefinition } from '../exerciseDefinition';
-import { getKneeDegrees, getTorsoTiltDegrees } from '../measures';
+import { getHandSetbackTorsos, getKneeDegrees } from '../measures';
 import { isSplitStance } from '../sharedRules';
 
-/** A back on the wall reads under 10°, which leaves 10° for a tilted phone. */
-const MAX_TORSO_TILT_DEGREES = 20;
-
-/** From ear to hip to knee is 80° or more against a wall, and 60° when hunched on a seat. */
-const MIN_HEAD_TO_KNEE_DEGREES = 70;
+/**
+ * With the back on a wall, the line from hip to ear is within 9° of vertical. Someone hunched or
+ * reclining on a seat reads 19° or more.
+ */
+const MAX_BACK_TILT_DEGREES = 16;
 
 /** The shins are within 15° of vertical, and slope 45° or more when sitting on the floor. */
 const MAX_SHIN_TILT_DEGREES = 30;
@@ -17,11 +17,13 @@ const MAX_SHIN_TILT_DEGREES = 30;
 /** Level thighs read up to 100°. From the floor they point upwards, at 130° or more. */
 const MAX_THIGH_TILT_DEGREES = 118;
 
+/** The wall is about 0.2 torsos behind the hip joint. Hands further back are on a seat. */
+const MAX_HAND_SETBACK_TORSOS = 0.45;
+
 function isBackOnWall(body: Body): boolean {
-  const { ear, hip, knee } = body.near;
   return (
-    getTorsoTiltDegrees(body) <= MAX_TORSO_TILT_DEGREES &&
-    getAngleDegrees(ear, hip, knee) >= MIN_HEAD_TO_KNEE_DEGREES
+    getTiltDegrees(body.near.hip, body.near.ear) <= MAX_BACK_TILT_DEGREES &&
+    getHandSetbackTorsos(body) <= MAX_HAND_SETBACK_TORSOS
   );
 }
 
