@@ -9,6 +9,9 @@ import { type Prompt, prompts } from '../prompts';
 const MAX_SIDE_WIDTH_RATIO = 0.55;
 const MIN_FRONT_WIDTH_RATIO = 0.25;
 
+/** A foreshortened torso gives ratios up to 30, and one such frame would dominate the average. */
+const MAX_WIDTH_RATIO = 1;
+
 /** The ratio swings within a rep, so it is averaged over about the length of one. */
 const SMOOTHING_TIME_CONSTANT_MS = 700;
 
@@ -18,7 +21,8 @@ export function updateWidthRatio(
   body: Body,
   elapsedMs: number,
 ): number {
-  const ratio = toTorsoLengths(body, getDistance(body.near.shoulder, body.far.shoulder));
+  const widthPixels = getDistance(body.near.shoulder, body.far.shoulder);
+  const ratio = Math.min(toTorsoLengths(body, widthPixels), MAX_WIDTH_RATIO);
   if (previousRatio === null) return ratio;
   return ratio + (previousRatio - ratio) * Math.exp(-elapsedMs / SMOOTHING_TIME_CONSTANT_MS);
 }

@@ -34,7 +34,9 @@ export function getThighSpreadDegrees({ near, far }: Body): number {
 
 export function toTorsoLengths({ near, far }: Body, lengthPixels: number): number {
   const shoulderCentre = getMidpoint(near.shoulder, far.shoulder);
-  return lengthPixels / getDistance(shoulderCentre, getMidpoint(near.hip, far.hip));
+  const torsoPixels = getDistance(shoulderCentre, getMidpoint(near.hip, far.hip));
+  // A torso that points at the camera has no length.
+  return lengthPixels / Math.max(1, torsoPixels);
 }
 
 /** Returns how far `point` is above `base`, negative when it is below. */

@@ -17,7 +17,7 @@ export interface HoldTimer {
   breakMs: number | null;
 }
 
-export const initialHoldTimer: HoldTimer = { heldMs: 0, breakMs: 0 };
+export const initialHoldTimer: HoldTimer = { heldMs: 0, breakMs: null };
 
 function findHoldFailure(definition: HoldDefinition, body: Body | null): Prompt | null {
   if (body === null) return prompts.notInPosition;

@@ -2,8 +2,11 @@ import type { Body } from '../body';
 import type { Measure, RepDefinition } from '../exercises/exerciseDefinition';
 import type { Prompt } from '../prompts';
 
-/** A smaller swing from the user's own start position is jitter or fidgeting, not an attempt. */
-const MIN_TRAVEL_DEGREES = 20;
+/** Ten times a joint angle's jitter, measured from the user's own start position. */
+const MIN_REP_TRAVEL_DEGREES = 20;
+
+/** A smaller movement is fidgeting, and gets "Keep moving" instead of the exercise's cue. */
+const MIN_CUED_TRAVEL_DEGREES = 12;
 
 /** Both thresholds can lie near one end of a user's range, so the way back is also relative. */
 const MIN_RETURN_FRACTION = 0.5;
@@ -14,7 +17,8 @@ export interface RepAttempt {
   startBody: Body;
   /** The furthest the measure has moved from there towards `rangeThreshold`. */
   maxTravelDegrees: number;
-  isRangeReached: boolean;
+  /** Why the end position has not been reached, or null once it has. */
+  endFailure: Prompt | null;
 }
 
 export interface AttemptStep {
@@ -35,7 +39,7 @@ export function advanceAttempt(
   const direction = Math.sign(rangeThreshold - startThreshold);
   const degrees = measure(body);
   const isAtStart = direction * (degrees - startThreshold) <= 0;
-  const newAttempt = { startBody: body, maxTravelDegrees: 0, isRangeReached: false };
+  const newAttempt = { startBody: body, maxTravelDegrees: 0, endFailure: definition.rangeCue };
   if (attempt === null) {
     return { attempt: isAtStart ? newAttempt : null, isRepCompleted: false, cue: null };
   }
@@ -43,22 +47,22 @@ export function advanceAttempt(
   const { startBody } = attempt;
   const travelDegrees = direction * (degrees - measure(startBody));
   const maxTravelDegrees = Math.max(attempt.maxTravelDegrees, travelDegrees);
-  const isUnderWay = maxTravelDegrees >= MIN_TRAVEL_DEGREES;
   const hasReturned =
-    isUnderWay && isAtStart && travelDegrees <= (1 - MIN_RETURN_FRACTION) * maxTravelDegrees;
+    isAtStart &&
+    maxTravelDegrees >= MIN_REP_TRAVEL_DEGREES &&
+    travelDegrees <= (1 - MIN_RETURN_FRACTION) * maxTravelDegrees;
   if (hasReturned || travelDegrees <= 0) {
-    return { attempt: newAttempt, isRepCompleted: attempt.isRangeReached, cue: null };
+    return { attempt: newAttempt, isRepCompleted: attempt.endFailure === null, cue: null };
   }
-  if (!isUnderWay) return { attempt, isRepCompleted: false, cue: null };
 
+  let { endFailure } = attempt;
   const isPastThreshold = direction * (degrees - rangeThreshold) > 0;
-  const unmetCue = isPastThreshold
-    ? definition.endPosition.find((rule) => !rule.isMet(body, startBody))?.cue
-    : definition.rangeCue;
-  const cue = attempt.isRangeReached ? undefined : unmetCue;
+  if (endFailure && isPastThreshold && travelDegrees >= MIN_REP_TRAVEL_DEGREES) {
+    endFailure = definition.endPosition.find((rule) => !rule.isMet(body, startBody))?.cue ?? null;
+  }
   return {
-    attempt: { startBody, maxTravelDegrees, isRangeReached: cue === undefined },
+    attempt: { startBody, maxTravelDegrees, endFailure },
     isRepCompleted: false,
-    cue: cue ?? definition.returnCue,
+    cue: travelDegrees >= MIN_CUED_TRAVEL_DEGREES ? (endFailure ?? definition.returnCue) : null,
   };
 }

@@ -1,3 +1,4 @@
+import type { Body } from '../body';
 import type { Observation } from '../checks/observation';
 import type { RepDefinition } from '../exercises/exerciseDefinition';
 import { type Prompt, prompts } from '../prompts';
@@ -10,10 +11,15 @@ const REP_CREDIT_MS = 4000;
 /** After this long without an attempt, its cue gives way to "Keep moving". */
 const CUE_LIFETIME_MS = 3000;
 
+/** Legs cross at up to 450°/s each. When both jump faster, the model has swapped their sides. */
+const MAX_CROSSING_DEGREES_PER_SECOND = 600;
+
 export interface RepCounter {
+  /** The latest body that advanced the attempts. */
+  lastBody: Body | null;
   /** The partial rep of each of the definition's `measures`. */
   attempts: readonly (RepAttempt | null)[];
-  /** How long a check or the posture has failed. */
+  /** Time since `lastBody`, during which a check, the posture or the tracking has failed. */
   breakMs: number;
   /** What is left of the last rep's `REP_CREDIT_MS`. */
   remainingCreditMs: number;
@@ -22,11 +28,25 @@ export interface RepCounter {
 }
 
 export const initialRepCounter: RepCounter = {
+  lastBody: null,
   attempts: [],
   breakMs: 0,
   remainingCreditMs: 0,
   lastCue: null,
 };
+
+function areLimbsSwapped(
+  { measures }: RepDefinition,
+  { lastBody, breakMs }: RepCounter,
+  body: Body,
+  elapsedMs: number,
+): boolean {
+  if (measures.length < 2 || lastBody === null) return false;
+  const maxChangeDegrees = (MAX_CROSSING_DEGREES_PER_SECOND * (breakMs + elapsedMs)) / 1000;
+  return measures.every(
+    (measure) => Math.abs(measure(body) - measure(lastBody)) > maxChangeDegrees,
+  );
+}
 
 function updateLastCue(
   { lastCue }: RepCounter,
@@ -44,15 +64,16 @@ export function countReps(
   { body, elapsedMs, observedMs, timestampMs }: Observation,
 ): MovementResult & { counter: RepCounter } {
   const unmetRule = body && definition.posture.find((rule) => !rule.isMet(body));
-  const isInPosture = body !== null && !unmetRule;
-  const steps = isInPosture
+  const isUsable =
+    body !== null && !unmetRule && !areLimbsSwapped(definition, counter, body, elapsedMs);
+  const steps = isUsable
     ? definition.measures.map((measure, index) =>
         advanceAttempt(definition, measure, counter.attempts[index] ?? null, body),
       )
     : [];
-  const breakMs = isInPosture ? 0 : counter.breakMs + elapsedMs;
+  const breakMs = isUsable ? 0 : counter.breakMs + elapsedMs;
   const keptAttempts = breakMs <= MAX_GLITCH_MS ? counter.attempts : [];
-  const attempts = isInPosture ? steps.map((step) => step.attempt) : keptAttempts;
+  const attempts = isUsable ? steps.map((step) => step.attempt) : keptAttempts;
 
   const isRepCompleted = steps.some((step) => step.isRepCompleted);
   const remainingCreditMs = isRepCompleted
@@ -61,7 +82,13 @@ export function countReps(
   const lastCue = updateLastCue(counter, steps, timestampMs);
   const cue = unmetRule?.cue ?? lastCue?.prompt ?? prompts.notMoving;
   return {
-    counter: { attempts, breakMs, remainingCreditMs, lastCue },
+    counter: {
+      lastBody: isUsable ? body : counter.lastBody,
+      attempts,
+      breakMs,
+      remainingCreditMs,
+      lastCue,
+    },
     earnedMs: Math.min(counter.remainingCreditMs, observedMs),
     isRepCompleted,
     isCounting: remainingCreditMs > 0 && body !== null,

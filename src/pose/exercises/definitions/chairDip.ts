@@ -30,7 +30,7 @@ export const chairDip: RepDefinition = {
     },
   ],
   measures: [({ near }) => getElbowDegrees(near)],
-  startThreshold: 150,
+  startThreshold: 145,
   // Elbows that flare towards the camera look straighter: a moderate dip reads about 135°.
   rangeThreshold: 140,
   endPosition: [shoulderDropRule],
