@@ -32,7 +32,7 @@ export function ChipGroup<Value>({
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}

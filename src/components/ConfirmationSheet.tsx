@@ -20,6 +20,8 @@ interface ConfirmationSheetProps {
   error?: string | null;
   onConfirm: Action;
   onCancel: () => void;
+  /** Controls that choose what is confirmed. */
+  children?: ReactNode;
 }
 
 export function ConfirmationSheet({
@@ -31,9 +33,11 @@ export function ConfirmationSheet({
   error,
   onConfirm,
   onCancel,
+  children,
 }: ConfirmationSheetProps): ReactNode {
   return (
     <Sheet title={title} onClose={onCancel}>
+      {children}
       <Text color="textSecondary">{message}</Text>
       {error ? <Notice tone="error" message={error} /> : null}
       <View style={styles.actions}>

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import type { TextStyle, ViewStyle } from 'react-native';
 
 import { layout, radii, type Palette } from '@/theme';
 
@@ -13,7 +13,7 @@ function getBorderColor(palette: Palette, { isFocused, hasError }: InputState): 
 }
 
 /** Returns the fill and border of a text input, or of one box of a code. */
-export function getInputBoxStyle(palette: Palette, state: InputState): TextStyle {
+export function getInputBoxStyle(palette: Palette, state: InputState): TextStyle & ViewStyle {
   return {
     backgroundColor: palette.inset,
     borderColor: getBorderColor(palette, state),
