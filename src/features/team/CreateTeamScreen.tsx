@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
+import { hasErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
@@ -17,10 +18,11 @@ import { DEFAULT_DAILY_MIN_MINUTES } from '@rules/minimum';
 import { pointsByReason } from '@rules/points';
 
 import { FactList, type Fact } from './FactList';
+import { TeamFields } from './form/TeamFields';
+import { useTeamForm } from './form/useTeamForm';
 import { TeamCreatedScreen } from './TeamCreatedScreen';
-import { TeamFields } from './TeamFields';
+import { dismissToTeamTab } from './teamNavigation';
 import { useTeamCommand } from './teamQueries';
-import { useTeamForm } from './useTeamForm';
 
 const facts: Fact[] = [
   { icon: Users, title: 'Up to five of you', subtitle: 'You get a code to invite the others.' },
@@ -36,6 +38,8 @@ export function CreateTeamScreen(): ReactNode {
   const { haptics } = useServices();
   const form = useTeamForm({ name: '', dailyMinMinutes: DEFAULT_DAILY_MIN_MINUTES });
   const { send, data: team, error } = useTeamCommand();
+  // A retry gets this error when the reply to the first attempt was lost.
+  const isAlreadyInTeam = hasErrorCode(error, 'alreadyInTeam');
 
   async function createTeam(): Promise<void> {
     Keyboard.dismiss();
@@ -50,7 +54,11 @@ export function CreateTeamScreen(): ReactNode {
       footer={
         <>
           {error && <Notice tone="error" message={getErrorMessage(error)} />}
-          <Button label="Create" onPress={createTeam} />
+          {isAlreadyInTeam ? (
+            <Button label="Open my team" onPress={dismissToTeamTab} />
+          ) : (
+            <Button label="Create" onPress={createTeam} />
+          )}
         </>
       }
     >
@@ -58,7 +66,7 @@ export function CreateTeamScreen(): ReactNode {
       <SectionHeader title="How teams work" />
       <FactList facts={facts} />
       <UnsavedChangesGuard
-        hasChanges={form.hasChanges}
+        hasChanges={form.hasChanges && !isAlreadyInTeam}
         title="Discard this team?"
         message="It hasn't been created yet, so what you entered will be lost."
       />

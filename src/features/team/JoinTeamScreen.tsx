@@ -1,19 +1,25 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { hasErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
 import { Button } from '@/components/Button';
 import { CodeField } from '@/components/CodeField';
 import { Header } from '@/components/Header';
+import { Illustration } from '@/components/Illustration';
 import { navigateBack } from '@/components/navigateBack';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { StatusMessage } from '@/components/StatusMessage';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import { spacing } from '@/theme';
 
 import { FactList } from './FactList';
-import { codeLocationFact, getRefusalAdvice, privacyFacts } from './joinFacts';
-import { TeamPreviewCard } from './TeamPreviewCard';
-import { useDismissToTeamTab } from './useDismissToTeamTab';
-import { useJoinForm } from './useJoinForm';
+import { codeLocationFact, getRefusalAdvice, privacyFacts } from './join/joinFacts';
+import { TeamPreviewCard } from './join/TeamPreviewCard';
+import { useJoinForm } from './join/useJoinForm';
+import { useDismissToTeamTab } from './teamNavigation';
 
 export function JoinTeamScreen(): ReactNode {
   const form = useJoinForm();
@@ -23,7 +29,14 @@ export function JoinTeamScreen(): ReactNode {
   const isRefused = refusalAdvice !== undefined;
   // The team can fill up, or change its code, between the preview and the join.
   const preview = isRefused ? undefined : form.preview;
-  const generalFacts = preview ? privacyFacts : [codeLocationFact, ...privacyFacts];
+
+  function renderAction(): ReactNode {
+    if (preview) return <Button label="Join" isLoading={form.hasJoined} onPress={form.joinTeam} />;
+    if (hasErrorCode(form.requestError, 'alreadyInTeam')) {
+      return <Button label="Open my team" onPress={dismissToTeamTab} />;
+    }
+    return <Button label="Find team" isLoading={form.isPreviewLoading} onPress={form.submitCode} />;
+  }
 
   return (
     <Screen
@@ -31,24 +44,33 @@ export function JoinTeamScreen(): ReactNode {
       footer={
         <>
           {errorMessage !== null && !isRefused && <Notice tone="error" message={errorMessage} />}
-          {preview ? (
-            <Button label="Join" isLoading={form.hasJoined} onPress={form.joinTeam} />
-          ) : (
-            <Button label="Find team" isLoading={form.isPreviewLoading} onPress={form.submitCode} />
-          )}
+          {renderAction()}
         </>
       }
     >
-      <CodeField
-        label="Invite code"
-        value={form.code}
-        error={isRefused ? errorMessage : form.inputError}
-        onChange={form.changeCode}
-        autoComplete="off"
-        autoFocus
-      />
+      <View style={styles.field}>
+        <CodeField
+          label="Invite code"
+          value={form.code}
+          error={isRefused ? errorMessage : form.inputError}
+          onChange={form.changeCode}
+          autoComplete="off"
+          autoFocus
+        />
+      </View>
       {preview && <TeamPreviewCard preview={preview} />}
-      <FactList facts={isRefused ? [refusalAdvice] : generalFacts} />
+      {isRefused ? (
+        <StatusMessage
+          drawing={<Illustration icon={refusalAdvice.icon} />}
+          title={refusalAdvice.title}
+          message={refusalAdvice.subtitle}
+        />
+      ) : (
+        <>
+          <SectionHeader title="Good to know" />
+          <FactList facts={preview ? privacyFacts : [codeLocationFact, ...privacyFacts]} />
+        </>
+      )}
       <UnsavedChangesGuard
         hasChanges={form.code !== '' && !isRefused && !form.hasJoined}
         title="Discard this code?"
@@ -57,3 +79,7 @@ export function JoinTeamScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { paddingVertical: spacing.xs },
+});

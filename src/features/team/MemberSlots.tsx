@@ -1,4 +1,4 @@
-import Plus from 'lucide-react-native/icons/plus';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -29,7 +29,7 @@ export function MemberSlots({ memberCount, renderMember }: MemberSlotsProps): Re
           <Fragment key={index}>{renderMember(index, size)}</Fragment>
         ) : (
           <View key={index} style={[styles.vacancy, { height: size, width: size }]}>
-            <Icon source={Plus} size={18} color="textMuted" />
+            <Icon source={UserRound} color="accentDimmed" />
           </View>
         ),
       )}
@@ -42,7 +42,7 @@ const createStyles = (palette: Palette) =>
     row: { flexDirection: 'row', justifyContent: 'space-between' },
     vacancy: {
       alignItems: 'center',
-      borderColor: palette.outline,
+      borderColor: palette.accentDimmed,
       borderRadius: radii.pill,
       borderStyle: 'dashed',
       borderWidth: 1.5,

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Users from 'lucide-react-native/icons/users';
@@ -12,8 +11,9 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { useAnnouncement } from '@/components/useAnnouncement';
 
 import { FactList, type Fact } from './FactList';
-import { InviteFriendsCard } from './InviteFriendsCard';
+import { InviteFriendsCard } from './invite/InviteFriendsCard';
 import { NextMinimumNotice } from './NextMinimumNotice';
+import { dismissToTeamTab } from './teamNavigation';
 
 const OVERLINE = 'Your team is ready';
 
@@ -36,7 +36,7 @@ export function TeamCreatedScreen({ team }: { team: Team }): ReactNode {
   return (
     <Screen
       header={<Header title={team.name} overline={OVERLINE} />}
-      footer={<Button label="Done" variant="secondary" onPress={() => router.dismissTo('/team')} />}
+      footer={<Button label="Done" variant="secondary" onPress={dismissToTeamTab} />}
     >
       <InviteFriendsCard team={team} />
       <NextMinimumNotice team={team} />

@@ -7,12 +7,12 @@ import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { QueryFallback } from '@/features/loading/QueryFallback';
+import { StaleDataNotice } from '@/features/progress/StaleDataNotice';
 import { useSync } from '@/sync/SyncContext';
 
-import { FormerTeamMessage } from './FormerTeamMessage';
-import { NoTeamMessage } from './NoTeamMessage';
-import { StaleTeamNotice } from './StaleTeamNotice';
-import { TeamOverview } from './TeamOverview';
+import { FormerTeamMessage } from './overview/FormerTeamMessage';
+import { NoTeamMessage } from './overview/NoTeamMessage';
+import { TeamOverview } from './overview/TeamOverview';
 import { useMembershipQuery } from './teamQueries';
 import { formatMemberCount } from './teamText';
 
@@ -36,6 +36,7 @@ function TeamHeader({ team }: { team: Team }): ReactNode {
 }
 
 export function TeamScreen(): ReactNode {
+  const { sendQueue } = useSync();
   const query = useMembershipQuery();
   const team = query.data?.team;
 
@@ -46,7 +47,7 @@ export function TeamScreen(): ReactNode {
     if (!team) return <NoTeamMessage />;
     return (
       <>
-        <StaleTeamNotice hasRefreshFailed={query.isError} onRetry={query.refetch} />
+        <StaleDataNotice query={query} />
         <TeamOverview cachedTeam={team} updatedAtMs={updatedAtMs} />
       </>
     );
@@ -56,7 +57,7 @@ export function TeamScreen(): ReactNode {
     <Screen
       hasTabBar
       header={team ? <TeamHeader team={team} /> : <Header title="Team" />}
-      onRefresh={query.refetch}
+      onRefresh={() => Promise.all([sendQueue(), query.refetch()])}
     >
       {renderContent()}
     </Screen>

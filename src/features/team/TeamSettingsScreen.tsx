@@ -13,12 +13,12 @@ import { QueryFallback } from '@/features/loading/QueryFallback';
 import { useServices } from '@/services/ServicesContext';
 import { useSync } from '@/sync/SyncContext';
 
+import { TeamFields } from './form/TeamFields';
+import { useTeamForm } from './form/useTeamForm';
+import { TeamManagement } from './management/TeamManagement';
 import { NextMinimumNotice } from './NextMinimumNotice';
-import { TeamFields } from './TeamFields';
-import { TeamManagement } from './TeamManagement';
 import { useMembershipQuery, useTeamCommand } from './teamQueries';
 import { useDismissToTeamTab } from './useDismissToTeamTab';
-import { useTeamForm } from './useTeamForm';
 
 const header = <Header title="Team settings" onBack={navigateBack} />;
 
@@ -38,16 +38,12 @@ function OwnerSettings({ team }: { team: Team }): ReactNode {
     <Screen
       header={header}
       footer={
-        form.hasChanges && (
-          <>
-            {error && <Notice tone="error" message={getErrorMessage(error)} />}
-            <Button label="Save" onPress={saveChanges} />
-          </>
-        )
+        form.hasChanges
+          ? saveControls
+          : isSaved && <Notice tone="success" message="Changes saved" />
       }
     >
       <TeamFields form={form} minimumHint="A change starts tomorrow for everyone." />
-      {savedTeam && !form.hasChanges && <Notice tone="success" message="Changes saved" />}
       <NextMinimumNotice team={team} />
       <TeamManagement team={team} />
       <UnsavedChangesGuard

@@ -37,7 +37,8 @@ export function formatGoalRate(goalRate: number): string {
 /** Returns how a member's date differs from the viewer's, or null if it does not. */
 export function formatDateDifference(memberDate: LocalDate, viewerDate: LocalDate): string | null {
   if (memberDate === viewerDate) return null;
-  return `${memberDate < viewerDate ? 'Still' : 'Already'} ${formatDate(memberDate, 'fullWeekday')}`;
+  const weekday = formatDate(memberDate, 'fullWeekday');
+  return memberDate < viewerDate ? `Still ${weekday} there` : `Already ${weekday} there`;
 }
 
 export function formatLastUpdated(timeMs: number, timeZone: string, today: LocalDate): string {

@@ -3,16 +3,21 @@ import type { ReactNode } from 'react';
 import { getErrorMessage } from '@/api/errorMessages';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 
+import { useTeamCommand } from '../teamQueries';
 import type { Confirmation } from './confirmations';
-import { useTeamCommand } from './teamQueries';
 
 interface TeamCommandSheetProps {
   confirmation: Confirmation;
   /** Called with the follow-up to show in this sheet, or with null to close it. */
   onChange: (confirmation: Confirmation | null) => void;
+  children?: ReactNode;
 }
 
-export function TeamCommandSheet({ confirmation, onChange }: TeamCommandSheetProps): ReactNode {
+export function TeamCommandSheet({
+  confirmation,
+  onChange,
+  children,
+}: TeamCommandSheetProps): ReactNode {
   const { send, error } = useTeamCommand();
 
   async function sendCommand(): Promise<void> {
@@ -25,6 +30,8 @@ export function TeamCommandSheet({ confirmation, onChange }: TeamCommandSheetPro
       error={error && getErrorMessage(error)}
       onConfirm={sendCommand}
       onCancel={() => onChange(null)}
-    />
+    >
+      {children}
+    </ConfirmationSheet>
   );
 }

@@ -1,13 +1,14 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Eye from 'lucide-react-native/icons/eye';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 
-import { ApiError } from '@/api/ApiError';
+import { ApiError, type ApiErrorCode } from '@/api/ApiError';
 
-import type { Fact } from './FactList';
+import type { Fact } from '../FactList';
 
 export const codeLocationFact: Fact = {
   icon: KeyRound,
@@ -20,9 +21,9 @@ export const privacyFacts: Fact[] = [
   { icon: Lock, title: 'What stays private', subtitle: 'Your video and your e-mail address.' },
 ];
 
-const adviceByErrorCode: Partial<Record<ApiError['code'], Fact>> = {
+const adviceByErrorCode: Partial<Record<ApiErrorCode, Fact>> = {
   inviteCodeNotFound: {
-    icon: RefreshCw,
+    icon: SearchX,
     title: 'Check the digits',
     subtitle: 'If they match, the team may have a new code. Ask for the latest one.',
   },
@@ -35,6 +36,11 @@ const adviceByErrorCode: Partial<Record<ApiError['code'], Fact>> = {
     icon: DoorOpen,
     title: 'One team at a time',
     subtitle: 'To join another, first leave yours on the Team tab.',
+  },
+  rateLimited: {
+    icon: Hourglass,
+    title: 'Joining is paused',
+    subtitle: 'Limiting wrong codes keeps teams private. You can still train and keep your streak.',
   },
 };
 

@@ -1,11 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import type { Team } from '@/api/types';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useServices } from '@/services/ServicesContext';
 
-/** Long enough to read one word. */
-const COPIED_FEEDBACK_MS = 2_500;
+import { useTransientFlag } from '../useTransientFlag';
 
 interface InviteSharing {
   copyCode: () => Promise<void>;
@@ -16,22 +15,17 @@ interface InviteSharing {
 
 export function useInviteSharing(team: Pick<Team, 'name' | 'inviteCode'>): InviteSharing {
   const { haptics, sharing } = useServices();
-  const [isCopied, setIsCopied] = useState(false);
+  const [isCopied, markCopied] = useTransientFlag();
   const [error, setError] = useState<string | null>(null);
 
   useAnnouncement(isCopied ? 'Code copied' : null);
-  useEffect(() => {
-    if (!isCopied) return;
-    const timer = setTimeout(() => setIsCopied(false), COPIED_FEEDBACK_MS);
-    return () => clearTimeout(timer);
-  }, [isCopied]);
 
   async function copyCode(): Promise<void> {
     setError(null);
     try {
       await sharing.copyText(team.inviteCode);
       haptics.play('success');
-      setIsCopied(true);
+      markCopied();
     } catch {
       setError("Couldn't copy the code. Try sharing it instead.");
     }

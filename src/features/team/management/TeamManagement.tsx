@@ -1,3 +1,4 @@
+import Crown from 'lucide-react-native/icons/crown';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,26 +13,33 @@ import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { spacing } from '@/theme';
 
+import { InviteCode } from '../invite/InviteCode';
+import { formatMemberCount } from '../teamText';
 import {
   createDeleteConfirmation,
   createLeaveConfirmation,
   createNewCodeConfirmation,
   createRemovalConfirmation,
-  createTransferConfirmation,
   type Confirmation,
 } from './confirmations';
-import { InviteCode } from './InviteCode';
 import { ManagedMemberRow } from './ManagedMemberRow';
 import { TeamCommandSheet } from './TeamCommandSheet';
-import { formatMemberCount } from './teamText';
+import { TransferOwnershipSheet } from './TransferOwnershipSheet';
 
 /** The owner's actions, each of which takes effect on confirmation, without Save. */
 export function TeamManagement({ team }: { team: Team }): ReactNode {
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  const [isTransferSheetOpen, setIsTransferSheetOpen] = useState(false);
+  const hasTeammates = team.memberCount > 1;
 
   function openSheet(nextConfirmation: Confirmation): void {
     Keyboard.dismiss();
     setConfirmation(nextConfirmation);
+  }
+
+  function openTransferSheet(): void {
+    Keyboard.dismiss();
+    setIsTransferSheetOpen(true);
   }
 
   return (
@@ -42,7 +50,6 @@ export function TeamManagement({ team }: { team: Team }): ReactNode {
           <ManagedMemberRow
             key={member.userId}
             member={member}
-            onTransferOwnership={() => openSheet(createTransferConfirmation(team, member))}
             onRemove={() => openSheet(createRemovalConfirmation(team, member))}
           />
         ))}
@@ -57,6 +64,13 @@ export function TeamManagement({ team }: { team: Team }): ReactNode {
         />
       </Card>
       <Card variant="list">
+        {hasTeammates && (
+          <ListRow
+            title="Transfer ownership"
+            leading={<IconTile icon={Crown} />}
+            onPress={openTransferSheet}
+          />
+        )}
         <ListRow
           title="Leave team"
           titleColor="error"
@@ -71,6 +85,9 @@ export function TeamManagement({ team }: { team: Team }): ReactNode {
         />
       </Card>
       {confirmation && <TeamCommandSheet confirmation={confirmation} onChange={setConfirmation} />}
+      {isTransferSheetOpen && hasTeammates && (
+        <TransferOwnershipSheet team={team} onClose={() => setIsTransferSheetOpen(false)} />
+      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { codeErrors } from '@/format/inputErrors';
 import { useServices } from '@/services/ServicesContext';
 import { parseCode } from '@rules/input';
 
-import { useInvitePreview, useTeamCommand } from './teamQueries';
+import { useInvitePreview, useTeamCommand } from '../teamQueries';
 
 interface JoinForm {
   code: string;
@@ -31,8 +31,10 @@ export function useJoinForm(): JoinForm {
   const joinRequest = useTeamCommand();
 
   async function loadPreview(inviteCode: string): Promise<void> {
+    // The keyboard would cover the result.
+    Keyboard.dismiss();
     joinRequest.reset();
-    if (await previewRequest.send(inviteCode)) Keyboard.dismiss();
+    await previewRequest.send(inviteCode);
   }
 
   function changeCode(nextCode: string): void {

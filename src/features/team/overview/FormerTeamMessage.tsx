@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Illustration } from '@/components/Illustration';
 import { StatusMessage } from '@/components/StatusMessage';
 
-import { useSetCachedTeam } from './teamQueries';
+import { useSetCachedTeam } from '../teamQueries';
 
 /** The API answers 404 both after a removal and after a deletion, so the text covers both. */
 export function FormerTeamMessage({ teamName }: { teamName: string }): ReactNode {

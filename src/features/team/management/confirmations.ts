@@ -1,6 +1,6 @@
 import type { Team, TeamMember } from '@/api/types';
 
-import type { TeamCommand } from './teamQueries';
+import type { TeamCommand } from '../teamQueries';
 
 /** A command, with the text of the sheet that asks before it is sent. */
 export interface Confirmation {
@@ -66,9 +66,9 @@ export function createTransferConfirmation(team: TeamSummary, member: TeamMember
   return {
     command: { type: 'transferOwnership', teamId: team.id, memberId: member.userId },
     sheetProps: {
-      title: `Make ${member.displayName} the owner?`,
+      title: 'Who takes over?',
       message: `You stay in the team, but only ${member.displayName} will be able to change its settings or hand it back to you.`,
-      confirmLabel: 'Make owner',
+      confirmLabel: `Make ${member.displayName} the owner`,
       isDestructive: false,
     },
   };

@@ -8,10 +8,10 @@ import { useServices } from '@/services/ServicesContext';
 import { useSync } from '@/sync/SyncContext';
 import { useUnsentSessions } from '@/sync/useLocalSessions';
 
+import type { DisplayedTeam } from '../mergeOwnProgress';
+import { countTrainedMembers, sortByTodaySeconds } from '../teamMembers';
+import { formatDateDifference, formatLastUpdated, formatTrainedCount } from '../teamText';
 import { MemberRow } from './MemberRow';
-import type { DisplayedTeam } from './mergeOwnProgress';
-import { countTrainedMembers, sortByTodaySeconds } from './teamMembers';
-import { formatDateDifference, formatLastUpdated, formatTrainedCount } from './teamText';
 
 interface MemberListProps {
   team: DisplayedTeam;

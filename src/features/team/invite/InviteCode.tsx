@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 
-import { formatInviteCode } from './teamText';
+import { formatInviteCode } from '../teamText';
 
 interface InviteCodeProps {
   inviteCode: string;

@@ -8,8 +8,8 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 
+import type { DisplayedTeam } from '../mergeOwnProgress';
 import { InviteCode } from './InviteCode';
-import type { DisplayedTeam } from './mergeOwnProgress';
 import { useInviteSharing } from './useInviteSharing';
 
 export function InviteCodeCard({ team }: { team: DisplayedTeam }): ReactNode {

@@ -40,6 +40,7 @@ export function MinimumField({
         <IconButton
           icon={Minus}
           accessibilityLabel="Fewer minutes"
+          color="accent"
           isDisabled={value === String(dailyMinMinutesRange.min)}
           onPress={() => stepValue('down')}
         />
@@ -64,6 +65,7 @@ export function MinimumField({
         <IconButton
           icon={Plus}
           accessibilityLabel="More minutes"
+          color="accent"
           isDisabled={value === String(dailyMinMinutesRange.max)}
           onPress={() => stepValue('up')}
         />

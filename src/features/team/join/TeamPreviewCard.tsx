@@ -9,8 +9,8 @@ import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { radii, spacing, useStyles, type Palette } from '@/theme';
 
-import { MemberSlots } from './MemberSlots';
-import { formatMemberCount } from './teamText';
+import { MemberSlots } from '../MemberSlots';
+import { formatMemberCount } from '../teamText';
 
 export function TeamPreviewCard({ preview }: { preview: TeamPreview }): ReactNode {
   const styles = useStyles(createStyles);

@@ -4,30 +4,32 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { spacing } from '@/theme';
+import { spacing, useStyles, type Palette } from '@/theme';
 
+import { MemberSlots } from '../MemberSlots';
+import type { DisplayedTeam } from '../mergeOwnProgress';
 import { InviteCode } from './InviteCode';
-import { MemberAvatar } from './MemberAvatar';
-import { MemberSlots } from './MemberSlots';
-import type { DisplayedTeam } from './mergeOwnProgress';
 import { useInviteSharing } from './useInviteSharing';
 
 /** The hero card of a team of one, whose next step is to share the code. */
 export function InviteFriendsCard({ team }: { team: DisplayedTeam }): ReactNode {
+  const styles = useStyles(createStyles);
+  const { displayName, avatarColor } = team.members[0];
   const { copyCode, shareCode, isCopied, error } = useInviteSharing(team);
   return (
     <Card variant="hero" style={styles.card}>
       <MemberSlots
-        memberCount={team.memberCount}
-        renderMember={(index, size) => <MemberAvatar member={team.members[index]} size={size} />}
+        memberCount={1}
+        renderMember={(_, size) => <Avatar name={displayName} color={avatarColor} size={size} />}
       />
       <InviteCode inviteCode={team.inviteCode} isProminent />
       <Text variant="callout" isCentered>
-        Send it to up to four friends.
+        Four spots are open. Who's in?
       </Text>
       {error !== null && <Notice tone="error" message={error} />}
       <View style={styles.actions}>
@@ -37,7 +39,7 @@ export function InviteFriendsCard({ team }: { team: DisplayedTeam }): ReactNode 
           icon={isCopied ? Check : Copy}
           variant="secondary"
           onPress={copyCode}
-          style={styles.action}
+          style={[styles.action, styles.copyAction]}
         />
         <Button
           label="Share"
@@ -51,8 +53,10 @@ export function InviteFriendsCard({ team }: { team: DisplayedTeam }): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  action: { flexGrow: 1, minWidth: '48%' },
-});
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    card: { gap: spacing.md },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+    action: { flexGrow: 1, minWidth: '48%' },
+    copyAction: { backgroundColor: palette.heroTrack },
+  });

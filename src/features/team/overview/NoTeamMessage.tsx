@@ -3,8 +3,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { StatusMessage } from '@/components/StatusMessage';
 
+import { TeamEntryButtons } from '../TeamEntryButtons';
 import { TeamDrawing } from './TeamDrawing';
-import { TeamEntryButtons } from './TeamEntryButtons';
 
 /** Leaves room for the text and the buttons on a screen 568 points high. */
 const DRAWING_HEIGHT_FRACTION = 0.31;
@@ -15,7 +15,7 @@ export function NoTeamMessage(): ReactNode {
     <StatusMessage
       drawing={<TeamDrawing size={Math.round(height * DRAWING_HEIGHT_FRACTION)} />}
       title="Better together"
-      message="Team up with up to four friends and see who has trained today."
+      message="Share a daily goal with up to four friends, and see who has trained today."
     >
       <TeamEntryButtons createVariant="primary" />
     </StatusMessage>

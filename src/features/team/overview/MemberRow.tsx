@@ -17,7 +17,7 @@ import { formatCount, formatNumber } from '@/format/numbers';
 import { radii, spacing, useStyles, type Palette } from '@/theme';
 import { toWholeMinutes, type DayStatus } from '@rules/days';
 
-import { MemberAvatar } from './MemberAvatar';
+import { MemberAvatar } from '../MemberAvatar';
 
 /** On a narrower screen, at a font scale of 1, a status beside the name would break its words. */
 const MIN_INLINE_STATUS_WIDTH = 360;

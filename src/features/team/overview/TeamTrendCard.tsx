@@ -9,8 +9,8 @@ import { formatDate } from '@/format/dates';
 import { tierNames } from '@/format/tiers';
 import { spacing } from '@/theme';
 
-import type { DisplayedTeam } from './mergeOwnProgress';
-import { formatGoalRate } from './teamText';
+import type { DisplayedTeam } from '../mergeOwnProgress';
+import { formatGoalRate } from '../teamText';
 
 interface TeamTrendCardProps {
   team: DisplayedTeam;

@@ -6,13 +6,13 @@ import { Button } from '@/components/Button';
 import { useSync } from '@/sync/SyncContext';
 import { useOwnProgress } from '@/sync/useProgress';
 
-import { createLeaveConfirmation } from './confirmations';
-import { InviteCodeCard } from './InviteCodeCard';
-import { InviteFriendsCard } from './InviteFriendsCard';
+import { InviteCodeCard } from '../invite/InviteCodeCard';
+import { InviteFriendsCard } from '../invite/InviteFriendsCard';
+import { createLeaveConfirmation } from '../management/confirmations';
+import { TeamCommandSheet } from '../management/TeamCommandSheet';
+import { mergeOwnProgress } from '../mergeOwnProgress';
+import { NextMinimumNotice } from '../NextMinimumNotice';
 import { MemberList } from './MemberList';
-import { mergeOwnProgress } from './mergeOwnProgress';
-import { NextMinimumNotice } from './NextMinimumNotice';
-import { TeamCommandSheet } from './TeamCommandSheet';
 import { TeamTrendCard } from './TeamTrendCard';
 
 interface TeamOverviewProps {

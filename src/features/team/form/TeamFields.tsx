@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/TextField';
+import { spacing } from '@/theme';
 
 import { MinimumField } from './MinimumField';
 import type { TeamForm } from './useTeamForm';
@@ -12,7 +14,7 @@ interface TeamFieldsProps {
 
 export function TeamFields({ form, minimumHint }: TeamFieldsProps): ReactNode {
   return (
-    <>
+    <View style={styles.fields}>
       <TextField
         label="Team name"
         placeholder="Early Birds, Lunch Club…"
@@ -23,6 +25,10 @@ export function TeamFields({ form, minimumHint }: TeamFieldsProps): ReactNode {
         {...form.nameField}
       />
       <MinimumField hint={minimumHint} {...form.minimumField} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg, paddingVertical: spacing.xs },
+});
