@@ -17,22 +17,33 @@ import { TeamFields } from './form/TeamFields';
 import { useTeamForm } from './form/useTeamForm';
 import { TeamManagement } from './management/TeamManagement';
 import { NextMinimumNotice } from './NextMinimumNotice';
+import { useDismissToTeamTab } from './teamNavigation';
 import { useMembershipQuery, useTeamCommand } from './teamQueries';
-import { useDismissToTeamTab } from './useDismissToTeamTab';
+import { useTransientFlag } from './useTransientFlag';
 
 const header = <Header title="Team settings" onBack={navigateBack} />;
 
 function OwnerSettings({ team }: { team: Team }): ReactNode {
   const { haptics } = useServices();
   const form = useTeamForm(team);
-  const { send, data: savedTeam, error } = useTeamCommand();
+  const { send, error } = useTeamCommand();
+  const [isSaved, markSaved] = useTransientFlag();
 
   async function saveChanges(): Promise<void> {
     Keyboard.dismiss();
     const values = form.validateFields();
-    if (values && (await send({ type: 'update', teamId: team.id, values })))
+    if (values && (await send({ type: 'update', teamId: team.id, values }))) {
       haptics.play('success');
+      markSaved();
+    }
   }
+
+  const saveControls = (
+    <>
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <Button label="Save" onPress={saveChanges} />
+    </>
+  );
 
   return (
     <Screen
