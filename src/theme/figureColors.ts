@@ -21,15 +21,15 @@ export type FigureColors = Readonly<typeof darkFigureColors>;
 export const figureColors: Readonly<Record<ColorScheme, FigureColors>> = {
   dark: darkFigureColors,
   light: {
-    skin: '#7CC7B8',
+    skin: '#66BCAB',
     hair: '#0C433C',
-    shirt: '#1B8C7C',
+    shirt: '#178272',
     leggings: '#0F554C',
     shoe: '#1B8C7C',
-    farSkin: '#AAD8CF',
+    farSkin: '#9BCFC5',
     farLeggings: '#6BA198',
     farShoe: '#8CC2B9',
-    support: '#9AA5B0',
+    support: '#8D99A5',
   },
 };
 

@@ -31,11 +31,11 @@ const normalPlacement: FigurePlacement = {
   facing: 'left',
 };
 
-/** The frame ends at the shins. */
+/** The frame ends above the knees, since some exercises are judged without the ankles. */
 const closePlacement: FigurePlacement = {
   ...normalPlacement,
-  pixelsPerCm: 7.4,
-  floorYPixels: 1520,
+  pixelsPerCm: 8.6,
+  floorYPixels: 1800,
 };
 
 function getWorkingPose(exercise: Exercise, elapsedMs: number, depth: number): FigurePose {

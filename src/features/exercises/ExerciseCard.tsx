@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/Card';
 import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
@@ -9,12 +10,16 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 
+import { equipmentLabels } from './equipmentLabels';
 import type { ExerciseGuide } from './exerciseGuides';
-import { equipmentLabels, modeLabels } from './guideLabels';
 
-const FIGURE_SIZE = 118;
+const modeLabels = { reps: 'Reps', hold: 'Hold' };
+
+/** On a narrower screen, a card has room for one tag and a smaller figure. */
+const MIN_REGULAR_SCREEN_WIDTH = 360;
 
 export function ExerciseCard({ guide }: { guide: ExerciseGuide }): ReactNode {
+  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_SCREEN_WIDTH;
   const { exercise, name } = guide;
   const tags = [equipmentLabels[guide.equipment], modeLabels[guide.mode]];
   return (
@@ -25,12 +30,12 @@ export function ExerciseCard({ guide }: { guide: ExerciseGuide }): ReactNode {
         style={styles.card}
       >
         <View style={styles.figure}>
-          <ExerciseFigure exercise={exercise} size={FIGURE_SIZE} hasSharedScale />
+          <ExerciseFigure exercise={exercise} size={isNarrow ? 108 : 128} hasSharedScale />
         </View>
         <View>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption" color="textSecondary">
-            {tags.join(' · ')}
+            {isNarrow ? tags[0] : tags.join(' · ')}
           </Text>
         </View>
       </Card>
@@ -50,7 +55,7 @@ export function ExerciseCard({ guide }: { guide: ExerciseGuide }): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  card: { flexGrow: 1, paddingTop: spacing.sm },
+  card: { flexGrow: 1, gap: spacing.xs, paddingTop: spacing.sm },
   figure: { alignItems: 'center' },
   infoButton: { position: 'absolute', right: 0, top: 0 },
 });

@@ -7,9 +7,9 @@ import { navigateBack } from '@/components/navigateBack';
 import { Screen } from '@/components/Screen';
 import { layout } from '@/theme';
 
+import { equipmentLabels } from './equipmentLabels';
 import { ExerciseCard } from './ExerciseCard';
 import { exerciseGuides } from './exerciseGuides';
-import { equipmentLabels } from './guideLabels';
 import type { Equipment } from './guides/guideContent';
 
 type EquipmentFilter = Equipment | 'all';
@@ -20,8 +20,8 @@ const filterOptions: ChipOption<EquipmentFilter>[] = [
   { value: 'chair', label: equipmentLabels.chair },
 ];
 
-/** Above this text size, "equipment" no longer fits a half-width card on a 320-point screen. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
+/** Above this text size, most names and tags would wrap in a half-width card. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 export function ExercisePickerScreen(): ReactNode {
   const [filter, setFilter] = useState<EquipmentFilter>('all');

@@ -27,7 +27,7 @@ export function DiagramPhone({ phoneHeight, frame }: DiagramPhoneProps): ReactNo
 
   return (
     <>
-      <G fill={palette.accent} opacity={0.12}>
+      <G fill={palette.accent} opacity={0.1}>
         <Polygon points={fieldOfView} />
         <Rect {...frame} />
       </G>

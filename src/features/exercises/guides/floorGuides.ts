@@ -29,7 +29,7 @@ export const plank: GuideContent = {
   keyPoints: [
     'Elbows right under your shoulders',
     'One straight line from head to heels',
-    'Brace your stomach and squeeze your glutes',
+    'Brace your stomach and glutes',
     'Look at the floor and breathe steadily',
   ],
   mistakes: ['Hips sagging towards the floor', 'Hips pushed up high', 'Holding your breath'],
@@ -46,7 +46,7 @@ export const gluteBridge: GuideContent = {
   equipment: 'none',
   keyPoints: [
     'Lie on your back, knees bent, feet flat',
-    'Press through your heels to lift your hips',
+    'Press through your heels to lift',
     'Squeeze your glutes at the top',
     'Lower slowly, all the way down',
   ],

@@ -5,7 +5,7 @@ export const squat: GuideContent = {
   focus: 'Thighs and glutes',
   equipment: 'none',
   keyPoints: [
-    'Feet shoulder-width apart, toes slightly out',
+    'Feet shoulder-width apart',
     'Sit back until your thighs are near level',
     'Chest up, knees in line with your toes',
     'Stand all the way up each time',
@@ -23,7 +23,7 @@ export const lunge: GuideContent = {
   equipment: 'none',
   keyPoints: [
     'Take a long step back or forward',
-    'Lower until both knees make right angles',
+    'Bend both knees to a right angle',
     'Stay tall, with your front heel down',
     'Push through the front foot to stand',
   ],
@@ -61,9 +61,9 @@ export const jumpingJack: GuideContent = {
   focus: 'Cardio, whole body',
   equipment: 'none',
   keyPoints: [
-    'Start with feet together, arms by your sides',
-    'Jump your feet wider than your shoulders',
-    'Sweep both arms overhead as you jump',
+    'Start with feet together, arms down',
+    'Jump wider than your shoulders',
+    'Sweep both arms overhead',
     'Land lightly, with soft knees',
   ],
   mistakes: [

@@ -5,7 +5,7 @@ export const chairSquat: GuideContent = {
   focus: 'Thighs and glutes',
   equipment: 'chair',
   keyPoints: [
-    'Stand just in front of a chair that can’t slide',
+    "Use a sturdy chair that won't slide",
     'Push your hips back and lower slowly',
     'Touch the seat lightly',
     'Press through your heels to stand',
@@ -47,7 +47,7 @@ export const wallSit: GuideContent = {
     'Back flat against the wall',
     'Slide down until your thighs are level',
     'Knees right above your ankles',
-    'Weight in your heels, and keep breathing',
+    'Keep your weight in your heels',
   ],
   mistakes: ['Sitting too high', 'Resting your hands on your thighs', 'Feet too close to the wall'],
   countingRule: 'Time runs while your back is upright and your knees are near a right angle.',
@@ -63,7 +63,7 @@ export const wallPushUp: GuideContent = {
   keyPoints: [
     'Stand a long step from the wall',
     'Palms flat, at shoulder height',
-    'Bring your chest to the wall, body straight',
+    'Chest to the wall, body straight',
     'Press away until your arms are straight',
   ],
   mistakes: [
