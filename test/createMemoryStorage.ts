@@ -1,7 +1,6 @@
 import type { KeyValueStorage } from '@/services/services';
 
-export function createMemoryStorage(): KeyValueStorage {
-  const items = new Map<string, string>();
+export function createMemoryStorage(items = new Map<string, string>()): KeyValueStorage {
   return {
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),

@@ -3,7 +3,7 @@ import type { Network } from '@/services/services';
 import { ApiError } from './ApiError';
 import type { Problem } from './types';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 const NO_CONTENT_STATUS = 204;
 

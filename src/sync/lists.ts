@@ -3,10 +3,10 @@ export function sortBy<Item>(
   items: readonly Item[],
   getKey: (item: Item) => string | number,
 ): Item[] {
-  return [...items].sort(
-    (first, second) =>
-      Number(getKey(first) > getKey(second)) - Number(getKey(first) < getKey(second)),
-  );
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ item }) => item);
 }
 
 /** Returns the `items` whose id does not occur in `knownItems`. */

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { hasErrorCode } from '@/api/ApiError';
+import { hasErrorCode, isConnectionError } from '@/api/ApiError';
 import { createApi, type Api } from '@/api/createApi';
 import type { Profile } from '@/api/types';
 import type { Credentials, Services } from '@/services/services';
@@ -55,20 +55,24 @@ export async function loadSync(
 
   // Once the user gives up the token, a 401 to a request that is under way is no news.
   let isUnauthorizedExpected = false;
+  // If the reply to a deletion is lost, a later 401 shows that the server carried it out.
+  let isDeletionUnanswered = false;
   const api = createApi(services.network, { token, onUnauthorized: handleUnauthorized });
   const sender = createRetryScheduler(async (signal) => {
     await sendSessions({ api, cache, queue }, signal);
-    if (!signal.aborted) await sendPosterShares(api, posterShares);
+    if (!signal.aborted) await sendPosterShares(api, queryClient, posterShares);
   });
 
-  async function closeAccount(shouldRemoveKey: (key: string) => boolean): Promise<void> {
+  async function stopAndRemoveKeys(shouldRemoveKey: (key: string) => boolean): Promise<void> {
     isUnauthorizedExpected = true;
     sender.stop();
     await storage.close(shouldRemoveKey).catch(logStorageError);
   }
 
   function handleUnauthorized(): void {
-    if (!isUnauthorizedExpected) void closeAccount(isRemovedAtSignOut).then(onUnauthorized);
+    if (isUnauthorizedExpected) return;
+    const shouldRemoveKey = (key: string) => isDeletionUnanswered || isRemovedAtSignOut(key);
+    void stopAndRemoveKeys(shouldRemoveKey).then(onUnauthorized);
   }
 
   return {
@@ -86,7 +90,7 @@ export async function loadSync(
     async signOut() {
       // Signing out must work offline. A token that is not revoked expires unused.
       void Promise.allSettled([api.deleteToken()]);
-      await closeAccount(isRemovedAtSignOut);
+      await stopAndRemoveKeys(isRemovedAtSignOut);
     },
     async deleteAccount() {
       isUnauthorizedExpected = true;
@@ -94,10 +98,11 @@ export async function loadSync(
         await api.deleteAccount();
       } catch (error) {
         isUnauthorizedExpected = false;
+        isDeletionUnanswered ||= isConnectionError(error);
         if (hasErrorCode(error, 'unauthorized')) handleUnauthorized();
         throw error;
       }
-      await closeAccount(() => true);
+      await stopAndRemoveKeys(() => true);
     },
   };
 }

@@ -1,7 +1,10 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import { hasErrorCode } from '@/api/ApiError';
 import type { Api } from '@/api/createApi';
 import type { Milestone, NewSession } from '@/api/types';
 
+import { ownKeys } from './cache/queryKeys';
 import type { Collection } from './storage/collection';
 
 /** A session saved on this phone whose poster, if it earns one, has not opened. */
@@ -30,11 +33,29 @@ export function findPosterCandidate(
   return candidates.find(({ endedAt }) => Date.parse(endedAt) === Date.parse(reachedAt));
 }
 
+async function replaceCachedMilestone(
+  queryClient: QueryClient,
+  milestone: Milestone,
+): Promise<void> {
+  const filter = { queryKey: ownKeys.milestones };
+  // A reply that is on its way may predate the change.
+  await queryClient.cancelQueries(filter);
+  queryClient.setQueryData(ownKeys.milestones, (milestones) =>
+    milestones?.map((cached) => (cached.id === milestone.id ? milestone : cached)),
+  );
+  void queryClient.invalidateQueries(filter);
+}
+
 /** Must run after the pending sessions are sent, since those create their milestones. */
-export async function sendPosterShares(api: Api, shares: Collection<PosterShare>): Promise<void> {
+export async function sendPosterShares(
+  api: Api,
+  queryClient: QueryClient,
+  shares: Collection<PosterShare>,
+): Promise<void> {
   for (const { id } of shares.list()) {
     try {
-      await api.updateMilestone(id, { posterShared: true });
+      const milestone = await api.updateMilestone(id, { posterShared: true });
+      await replaceCachedMilestone(queryClient, milestone);
     } catch (error) {
       // The server awarded no such milestone, for example because it refused the session.
       if (!hasErrorCode(error, 'notFound')) throw error;

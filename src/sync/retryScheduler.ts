@@ -1,8 +1,8 @@
 import { ApiError } from '@/api/ApiError';
 
-export const FIRST_RETRY_DELAY_MS = 2_000;
+const FIRST_RETRY_DELAY_MS = 2_000;
 // Reconnecting and returning to the foreground retry at once, so this only bounds a server outage.
-export const MAX_RETRY_DELAY_MS = 300_000;
+const MAX_RETRY_DELAY_MS = 300_000;
 
 export interface RetryScheduler {
   /** Runs the task, after the current run if there is one. Never rejects. */

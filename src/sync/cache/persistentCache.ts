@@ -1,6 +1,7 @@
 import { partialMatchKey, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/api/ApiError';
+import type { Milestone } from '@/api/types';
 import type { KeyValueStorage } from '@/services/services';
 
 import { sortBy } from '../lists';
@@ -10,9 +11,10 @@ import { logStorageError } from '../storage/userStorage';
 import { keepFirstPage } from './queries';
 import { ownKeys, teammateKeys, type LedgerPages } from './queryKeys';
 
-// These bound the time to launch, and keep the cache far below the 6 MB that AsyncStorage may use
-// on Android, so that a session always finds room. Anything beyond them stays in memory only.
-export const MAX_STORED_MONTHS = 12;
+// These bound the time to launch, and keep the cache far below AsyncStorage's limits on Android
+// (2 MB a row, 6 MB in all). Anything beyond them stays in memory only.
+const MAX_STORED_MONTHS = 12;
+const MAX_STORED_MILESTONES = 100;
 const MAX_STORED_TEAMMATE_QUERIES = 16;
 
 interface CachedQuery {
@@ -45,10 +47,11 @@ function createQueryClient(): QueryClient {
   });
 }
 
-function toCachedQuery({ queryHash, queryKey, state }: Query): CachedQuery {
-  const isPaged = queryKey.at(-1) === 'points';
-  const data = isPaged ? keepFirstPage(state.data as LedgerPages) : state.data;
-  return { id: queryHash, queryKey, data, updatedAtMs: state.dataUpdatedAt };
+/** Cuts the two lists that grow with a user's history to their newest part. */
+function getStoredData({ queryKey, state: { data } }: Query): unknown {
+  if (queryKey.includes('points')) return keepFirstPage(data as LedgerPages);
+  if (queryKey.includes('milestones')) return (data as Milestone[]).slice(0, MAX_STORED_MILESTONES);
+  return data;
 }
 
 /** Returns the earliest months and the least recently read teammate data beyond the limits. */
@@ -78,8 +81,10 @@ export async function loadPersistentCache(storage: KeyValueStorage): Promise<Per
   await queryClient.invalidateQueries();
 
   async function storeQuery(query: Query): Promise<boolean> {
+    const { queryHash, queryKey, state } = query;
+    const data = getStoredData(query);
     try {
-      await cachedQueries.put(toCachedQuery(query));
+      await cachedQueries.put({ id: queryHash, queryKey, data, updatedAtMs: state.dataUpdatedAt });
       for (const { id } of listExcessQueries(cachedQueries.list())) void cachedQueries.discard(id);
       return true;
     } catch (error) {

@@ -54,7 +54,7 @@ export function mergeMonth(
   );
   const sessions = sortBy(
     [...history.sessions, ...addedSessions],
-    ({ localDate, id }) => localDate + id,
+    ({ localDate, startedAt }) => localDate + startedAt,
   );
 
   // Summing the sessions, which have ids, cannot count one twice. Adding to a record could.
