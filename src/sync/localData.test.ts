@@ -111,3 +111,15 @@ test('a row that the storage cannot return hides no other session', async () => 
   });
   expect((await launchApp()).queue.list()).toMatchObject([{ id: session.id }]);
 });
+
+test('the number of rows does not grow with the number of synced sessions', async () => {
+  const { rows, launchAndFetch } = createSyncFixture();
+  const sync = await launchAndFetch();
+  const rowCounts = [];
+  for (let index = 0; index < 30; index += 1) {
+    await sync.saveSession(buildSession({ localDate: TODAY }));
+    await sync.sendQueue();
+    rowCounts.push(rows.size);
+  }
+  expect(rowCounts[29]).toBe(rowCounts[9]);
+});

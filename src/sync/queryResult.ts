@@ -10,6 +10,6 @@ export interface QueryResult<Data> {
 }
 
 /** Hides cached data that the server no longer shows, such as a former teammate's. */
-export function getVisibleData<Data>(query: QueryResult<Data>): Data | undefined {
-  return hasErrorCode(query.error, 'notFound') ? undefined : query.data;
+export function getVisibleData<Data>(data: Data, error: Error | null): Data | undefined {
+  return hasErrorCode(error, 'notFound') ? undefined : data;
 }

@@ -3,6 +3,7 @@ import { createTestDevice } from '@test/createTestDevice';
 import { flushUpdates } from '@test/renderApp';
 import { renderSyncHook } from '@test/sync/renderSyncHook';
 
+import { ownKeys } from './cache/queryKeys';
 import { usePoints } from './usePoints';
 
 /** The fake's pages hold 20 dates, so these 25 days with one bonus make two pages. */
@@ -38,4 +39,11 @@ test('marks an entry as pending until its session has synced', async () => {
   await device.setOnline(true);
   await flushUpdates();
   expect(app.getValue().data.entries[0]).toMatchObject({ runningTotal: 310, isPending: false });
+});
+
+test('keeps only the first page once the screen closes', async () => {
+  const { app } = await renderPoints();
+  await app.runAction(app.getValue().fetchNextPage);
+  app.unmount();
+  expect(app.getSync().queryClient.getQueryData(ownKeys.points).pages).toHaveLength(1);
 });

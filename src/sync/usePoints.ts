@@ -23,7 +23,7 @@ export function usePoints(userId: string): PointsResult {
   const { error, refetch, hasNextPage, isFetchingNextPage, isFetchNextPageError } = query;
   const pendingEarnings = usePendingEarnings();
   const pendingEntries = userId === sync.userId ? pendingEarnings?.pointsEntries : undefined;
-  const pages = getVisibleData(query)?.pages;
+  const pages = getVisibleData(query.data, error)?.pages;
 
   // A refetch reloads every cached page, so the pages that were scrolled through are not kept.
   useEffect(() => {

@@ -23,20 +23,17 @@ export function useProgress(userId: string): QueryResult<Progress> {
   const sync = useSync();
   const today = useToday();
   const unsentSessions = useUnsentSessions();
-  const query = useQuery(getProgressQuery(sync, userId));
-  const progress = getVisibleData(query);
+  const { data: serverProgress, error, refetch } = useQuery(getProgressQuery(sync, userId));
+  const progress = getVisibleData(serverProgress, error);
   const data =
     progress && userId === sync.userId
       ? mergeProgress(progress, listPending(unsentSessions), today)
       : progress;
-  return { data, error: query.error, refetch: query.refetch };
+  return { data, error, refetch };
 }
 
-/** Its `refetch` also sends the queue, as pulling Home down should. */
 export function useOwnProgress(): QueryResult<Progress> {
-  const { userId, sendQueue } = useSync();
-  const { data, error, refetch } = useProgress(userId);
-  return { data, error, refetch: () => Promise.all([sendQueue(), refetch()]) };
+  return useProgress(useSync().userId);
 }
 
 /** Returns the user's own progress as the server last reported it. */

@@ -24,6 +24,7 @@ export async function renderSyncHook<Value>(
   });
   await flushUpdates();
   return {
+    getSync: () => result.current.sync,
     getValue: () => result.current.value,
     onUnauthorized,
     unmount,

@@ -9,9 +9,10 @@ import { useProfile } from '@/sync/useProfile';
 
 import { QueryFallback } from './QueryFallback';
 
-function ProfileName() {
+function ProfileName({ isCompact }) {
   const profile = useProfile();
-  if (!profile.data) return <QueryFallback query={profile} cardHeights={[96]} />;
+  if (!profile.data)
+    return <QueryFallback query={profile} cardHeights={[96]} isCompact={isCompact} />;
   return <Text>{profile.data.displayName}</Text>;
 }
 
@@ -20,12 +21,12 @@ beforeEach(() => {
   device = createTestDevice();
 });
 
-async function renderProfileName() {
+async function renderProfileName(isCompact = false) {
   const { credentials } = device.api.addUser({ displayName: 'Maya' });
   render(
     <ServicesContext value={device.services}>
       <SyncProvider credentials={credentials} onUnauthorized={jest.fn()}>
-        <ProfileName />
+        <ProfileName isCompact={isCompact} />
       </SyncProvider>
     </ServicesContext>,
   );
@@ -47,9 +48,9 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
-test('loads the data on Retry', async () => {
+test.each([false, true])('loads the data on Retry (compact: %s)', async (isCompact) => {
   device.api.setFault('*', 'internalError');
-  await renderProfileName();
+  await renderProfileName(isCompact);
   device.api.setFault('*', null);
   await pressButton('Retry');
   expect(screen.getByText('Maya')).toBeOnTheScreen();

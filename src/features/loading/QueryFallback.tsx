@@ -6,8 +6,11 @@ import type { ReactNode } from 'react';
 import { isConnectionError } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import type { IconSource } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
 import { Illustration } from '@/components/Illustration';
+import { ListRow } from '@/components/ListRow';
 import { Skeleton } from '@/components/Skeleton';
 import { StatusMessage } from '@/components/StatusMessage';
 import type { QueryResult } from '@/sync/queryResult';
@@ -17,6 +20,8 @@ interface QueryFallbackProps {
   query: Pick<QueryResult<unknown>, 'error' | 'refetch'>;
   /** The heights of the cards that the skeleton stands in for. */
   cardHeights: readonly number[];
+  /** Shows a failure as one card, for a section below other content. */
+  isCompact?: boolean;
 }
 
 interface FailureDescription {
@@ -37,18 +42,36 @@ function describeError(error: Error): FailureDescription {
 }
 
 /** What a screen shows while `query` has no data: a skeleton, an error or the offline message. */
-export function QueryFallback({ query, cardHeights }: QueryFallbackProps): ReactNode {
+export function QueryFallback({
+  query,
+  cardHeights,
+  isCompact = false,
+}: QueryFallbackProps): ReactNode {
   const isOnline = useIsOnline();
   const errorDescription = query.error && describeError(query.error);
   const failure = isOnline ? errorDescription : offlineDescription;
   if (!failure) return <Skeleton cardHeights={cardHeights} />;
+
+  const retryButton = <Button label="Retry" variant="secondary" onPress={() => query.refetch()} />;
+  if (isCompact) {
+    return (
+      <Card>
+        <ListRow
+          leading={<IconTile icon={failure.icon} />}
+          title={failure.title}
+          subtitle={failure.message}
+        />
+        {retryButton}
+      </Card>
+    );
+  }
   return (
     <StatusMessage
       drawing={<Illustration icon={failure.icon} />}
       title={failure.title}
       message={failure.message}
     >
-      <Button label="Retry" variant="secondary" onPress={() => query.refetch()} />
+      {retryButton}
     </StatusMessage>
   );
 }
