@@ -4,9 +4,9 @@ import { toTorsoLengths } from '../exercises/measures';
 import { getDistance } from '../geometry';
 import { type Prompt, prompts } from '../prompts';
 
-// The width ratio is about 0.13 from the side, 0.40 at 45° and 0.68 from the front. The accepted
-// ranges overlap so that 45° passes as either view.
-const MAX_SIDE_WIDTH_RATIO = 0.55;
+// The width ratio is under 0.2 from the side, 0.3 to 0.55 at 45° and over 0.6 from the front. The
+// accepted ranges overlap so that 45° passes as either view.
+const MAX_SIDE_WIDTH_RATIO = 0.58;
 const MIN_FRONT_WIDTH_RATIO = 0.25;
 
 /** A foreshortened torso gives ratios up to 30, and one such frame would dominate the average. */

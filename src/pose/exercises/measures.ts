@@ -10,8 +10,8 @@ export function getHipDegrees(side: BodySide): number {
   return getAngleDegrees(side.shoulder, side.hip, side.knee);
 }
 
-export function getElbowDegrees(side: BodySide): number {
-  return getAngleDegrees(side.shoulder, side.elbow, side.wrist);
+export function getNearElbowDegrees({ near }: Body): number {
+  return getAngleDegrees(near.shoulder, near.elbow, near.wrist);
 }
 
 export function getShoulderDegrees(side: BodySide): number {

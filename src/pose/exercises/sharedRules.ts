@@ -20,8 +20,8 @@ const MAX_STANDING_TILT_DEGREES = 70;
 const MIN_SPLIT_WIDTH_TORSOS = 0.7;
 const MIN_SPLIT_SPREAD_DEGREES = 40;
 
-/** Bending both knees to 125° lowers the hips by 0.19 torsos. */
-const MIN_HIP_DROP_TORSOS = 0.15;
+/** Sitting down on a high seat, seen obliquely, lowers the hips by as little as 0.2 torsos. */
+const MIN_HIP_DROP_TORSOS = 0.08;
 
 /** A moderate dip lowers the shoulders by 0.2 torsos, and keypoint jitter is about 0.03. */
 const MIN_SHOULDER_DROP_TORSOS = 0.08;

@@ -2,7 +2,7 @@ import type { Body } from '../../body';
 import { getTiltDegrees } from '../../geometry';
 import { createCue } from '../../prompts';
 import type { RepDefinition } from '../exerciseDefinition';
-import { getElbowDegrees, getHandSetbackTorsos } from '../measures';
+import { getNearElbowDegrees, getHandSetbackTorsos } from '../measures';
 import { goLowerCue, isTorsoUpright, shoulderDropRule, straightenArmsCue } from '../sharedRules';
 
 /** Straight legs slope 45° from vertical at the top of a dip, and standing ones under 15°. */
@@ -29,7 +29,7 @@ export const chairDip: RepDefinition = {
       cue: createCue('posture', 'Hands on the chair behind you'),
     },
   ],
-  measures: [({ near }) => getElbowDegrees(near)],
+  measures: [getNearElbowDegrees],
   startThreshold: 145,
   // Elbows that flare towards the camera look straighter: a moderate dip reads about 135°.
   rangeThreshold: 140,

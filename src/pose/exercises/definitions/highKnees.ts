@@ -1,6 +1,6 @@
 import type { Body } from '../../body';
 import { createCue } from '../../prompts';
-import type { RepDefinition } from '../exerciseDefinition';
+import type { Measure, RepDefinition } from '../exerciseDefinition';
 import { getHeightTorsos, getHipDegrees, getKneeDegrees, getThighSpreadDegrees } from '../measures';
 import { standingTallRule } from '../sharedRules';
 
@@ -24,6 +24,9 @@ function isOnOneLeg(body: Body): boolean {
   );
 }
 
+const getLeftHipDegrees: Measure = ({ left }) => getHipDegrees(left);
+const getRightHipDegrees: Measure = ({ right }) => getHipDegrees(right);
+
 export const highKnees: RepDefinition = {
   mode: 'reps',
   cameraView: 'side',
@@ -32,7 +35,7 @@ export const highKnees: RepDefinition = {
   usesBothLegs: true,
   framesPerSecond: 12,
   posture: [standingTallRule],
-  measures: [({ left }) => getHipDegrees(left), ({ right }) => getHipDegrees(right)],
+  measures: [getLeftHipDegrees, getRightHipDegrees],
   // The thighs cross at about 138°. Ending a rep there keeps two raises apart even when the model
   // assigns both to the same leg.
   startThreshold: 130,

@@ -1,10 +1,12 @@
 import { createCue } from '../../prompts';
-import type { RepDefinition } from '../exerciseDefinition';
+import type { Measure, RepDefinition } from '../exerciseDefinition';
 import { averageSeenSides, getShoulderDegrees, getStanceWidthTorsos } from '../measures';
 import { standingTallRule } from '../sharedRules';
 
 /** A jump widens the stance by 0.8 torsos or more, and a step to the side by 0.4. */
 const MIN_STANCE_WIDENING_TORSOS = 0.25;
+
+const getArmRaiseDegrees: Measure = (body) => averageSeenSides(body, getShoulderDegrees, 'elbow');
 
 export const jumpingJack: RepDefinition = {
   mode: 'reps',
@@ -14,7 +16,7 @@ export const jumpingJack: RepDefinition = {
   supportingJoints: ['knee'],
   framesPerSecond: 8,
   posture: [standingTallRule],
-  measures: [(body) => averageSeenSides(body, getShoulderDegrees, 'elbow')],
+  measures: [getArmRaiseDegrees],
   startThreshold: 70,
   rangeThreshold: 105,
   endPosition: [

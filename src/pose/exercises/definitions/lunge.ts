@@ -1,7 +1,11 @@
 import { createCue } from '../../prompts';
-import type { RepDefinition } from '../exerciseDefinition';
+import type { Measure, RepDefinition } from '../exerciseDefinition';
 import { getKneeDegrees } from '../measures';
 import { chestUpRule, goLowerCue, hipDropRule, isSplitStance, standUpCue } from '../sharedRules';
+
+/** The mean is the same whichever leg leads, and when the model confuses the two. */
+const getMeanKneeDegrees: Measure = ({ near, far }) =>
+  (getKneeDegrees(near) + getKneeDegrees(far)) / 2;
 
 export const lunge: RepDefinition = {
   mode: 'reps',
@@ -11,8 +15,7 @@ export const lunge: RepDefinition = {
   usesBothLegs: true,
   framesPerSecond: 5,
   posture: [chestUpRule],
-  // The mean is the same whichever leg leads, and when the model confuses the two.
-  measures: [({ near, far }) => (getKneeDegrees(near) + getKneeDegrees(far)) / 2],
+  measures: [getMeanKneeDegrees],
   startThreshold: 145,
   rangeThreshold: 120,
   endPosition: [

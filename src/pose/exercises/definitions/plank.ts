@@ -46,6 +46,7 @@ export const plank: HoldDefinition = {
   ],
   measure: ({ near }) => getAngleDegrees(near.shoulder, near.hip, near.ankle),
   rangeLimit: 'atLeast',
-  rangeThreshold: 150,
+  // Good planks measure 160° or more, and a pike about 110°.
+  rangeThreshold: 145,
   rangeCue: createCue('shallow', 'Lower your hips'),
 };

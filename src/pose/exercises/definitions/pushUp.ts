@@ -1,6 +1,6 @@
 import { createCue } from '../../prompts';
 import type { RepDefinition } from '../exerciseDefinition';
-import { getElbowDegrees, getHipDegrees } from '../measures';
+import { getNearElbowDegrees, getHipDegrees } from '../measures';
 import { goLowerCue, isTorsoUpright, shoulderDropRule, straightenArmsCue } from '../sharedRules';
 
 /** On all fours the hips are near 90°. The line ends at the knees, so knee push-ups pass. */
@@ -22,7 +22,7 @@ export const pushUp: RepDefinition = {
       cue: createCue('posture', 'Keep your body straight'),
     },
   ],
-  measures: [({ near }) => getElbowDegrees(near)],
+  measures: [getNearElbowDegrees],
   // Quick push-ups turn at about 150° without locking the elbows.
   startThreshold: 130,
   rangeThreshold: 110,

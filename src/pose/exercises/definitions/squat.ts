@@ -1,10 +1,13 @@
 import { createCue } from '../../prompts';
-import type { RepDefinition } from '../exerciseDefinition';
+import type { Measure, RepDefinition } from '../exerciseDefinition';
 import { averageSeenSides, getHipDegrees, getKneeDegrees } from '../measures';
 import { chestUpRule, goLowerCue, hipDropRule, isSplitStance, standUpCue } from '../sharedRules';
 
 /** A squat folds the hips to 120° or less. Only pushing the knees forward leaves 140°. */
 const MAX_END_HIP_DEGREES = 130;
+
+/** Seen obliquely, the near thigh is foreshortened, and the far leg is visible to correct it. */
+const getSeenKneeDegrees: Measure = (body) => averageSeenSides(body, getKneeDegrees, 'knee');
 
 export const squat: RepDefinition = {
   mode: 'reps',
@@ -13,8 +16,7 @@ export const squat: RepDefinition = {
   supportingJoints: ['shoulder'],
   framesPerSecond: 5,
   posture: [chestUpRule],
-  // Seen obliquely, the near thigh is foreshortened, and the far leg is visible to correct it.
-  measures: [(body) => averageSeenSides(body, getKneeDegrees, 'knee')],
+  measures: [getSeenKneeDegrees],
   startThreshold: 145,
   rangeThreshold: 110,
   endPosition: [

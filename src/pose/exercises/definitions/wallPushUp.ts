@@ -3,7 +3,7 @@ import { getDistance } from '../../geometry';
 import { createCue } from '../../prompts';
 import type { RepDefinition } from '../exerciseDefinition';
 import {
-  getElbowDegrees,
+  getNearElbowDegrees,
   getHeightTorsos,
   getHipDegrees,
   getKneeDegrees,
@@ -61,7 +61,7 @@ export const wallPushUp: RepDefinition = {
       cue: createCue('posture', 'Keep your body straight'),
     },
   ],
-  measures: [({ near }) => getElbowDegrees(near)],
+  measures: [getNearElbowDegrees],
   // Someone who stands close to the wall starts at about 135°.
   startThreshold: 125,
   rangeThreshold: 105,

@@ -48,6 +48,7 @@ export const wallSit: HoldDefinition = {
   ],
   measure: ({ near }) => getKneeDegrees(near),
   rangeLimit: 'atMost',
-  rangeThreshold: 120,
+  // Thighs 25° above level, seen obliquely, read up to 120°.
+  rangeThreshold: 125,
   rangeCue: createCue('shallow', 'Slide lower'),
 };
