@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { failRequests, stallRequests } from '../support/apiFaults';
 import { callApi } from '../support/devApi';
 import type { Phone } from '../support/Phone';
 import { expect, LONGEST_DISPLAY_NAME, test } from '../support/screenshotFixtures';
@@ -33,7 +34,7 @@ test('address', async ({ phone, captureState }) => {
   await captureState('sign-in-unreachable');
 
   await phone.setControl('Offline', false);
-  await phone.holdRequests('**/v1/auth/codes');
+  await stallRequests(phone, '**/v1/auth/codes');
   await phone.pressButton('Send me a code');
   await captureState('sign-in-sending');
 });
@@ -44,7 +45,7 @@ test('code and display name', async ({ phone, captureState, isSmall }) => {
   await phone.getField('6-digit code').fill(code.slice(0, 3));
   await captureState('sign-in-code-resend-countdown');
 
-  await phone.failRequests('**/v1/auth/tokens', 400, 'codeExpired');
+  await failRequests(phone, '**/v1/auth/tokens', { status: 400, code: 'codeExpired' });
   await phone.getField('6-digit code').fill(code);
   await expect(phone.getText(/has expired/)).toBeVisible();
   await captureState('sign-in-expired-code');

@@ -76,22 +76,6 @@ export class Phone {
     await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   }
 
-  /** Leaves matching API requests unanswered, until `page.unrouteAll()`. */
-  async holdRequests(urlPattern: string) {
-    await this.page.route(urlPattern, () => {});
-  }
-
-  /** Answers matching API requests with a problem, until `page.unrouteAll()`. */
-  async failRequests(urlPattern: string, status: number, code: string) {
-    await this.page.route(urlPattern, (route) =>
-      route.fulfill({
-        status,
-        contentType: 'application/problem+json',
-        json: { status, code, title: code },
-      }),
-    );
-  }
-
   /** Sets a checkbox or a select of the control panel. */
   async setControl(label: string, value: boolean | string) {
     if (typeof value === 'boolean') await this.controls.getByLabel(label).setChecked(value);

@@ -72,7 +72,7 @@ export function ReminderProvider({ children }: PropsWithChildren): ReactNode {
     return lifecycle.subscribe((isForeground) => {
       if (isForeground) applySavedTime();
     });
-  }, [change.isPending, checkInDate, lifecycle, reminders, savedTime]);
+  }, [change.error, change.isPending, checkInDate, lifecycle, reminders, savedTime]);
 
   const time = change.isPending ? change.variables : (savedTime ?? null);
   return (

@@ -1,5 +1,12 @@
-import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { createStore, useStore, type Mutate, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { KeyValueStorage } from '@/services/services';
@@ -18,10 +25,9 @@ interface PreferencesState extends Preferences {
   updatePreferences: (changes: Partial<Preferences>) => void;
 }
 
-function createPreferencesStore(
-  storage: KeyValueStorage,
-  onLoad: () => void,
-): StoreApi<PreferencesState> {
+type PreferencesStore = Mutate<StoreApi<PreferencesState>, [['zustand/persist', unknown]]>;
+
+function createPreferencesStore(storage: KeyValueStorage): PreferencesStore {
   return createStore<PreferencesState>()(
     persist(
       (set) => ({
@@ -33,19 +39,22 @@ function createPreferencesStore(
         name: 'preferences',
         version: 1,
         storage: createJSONStorage(() => storage),
-        onRehydrateStorage: () => onLoad,
+        skipHydration: true,
       },
     ),
   );
 }
 
-const PreferencesContext = createContext<StoreApi<PreferencesState> | null>(null);
+const PreferencesContext = createContext<PreferencesStore | null>(null);
 
 /** Renders `children` once the stored preferences are read, so that no wrong theme flashes. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactNode {
   const { storage } = useServices();
   const [isLoaded, setIsLoaded] = useState(false);
-  const [store] = useState(() => createPreferencesStore(storage, () => setIsLoaded(true)));
+  const [store] = useState(() => createPreferencesStore(storage));
+  useEffect(() => {
+    void Promise.resolve(store.persist.rehydrate()).then(() => setIsLoaded(true));
+  }, [store]);
   return <PreferencesContext value={store}>{isLoaded && children}</PreferencesContext>;
 }
 

@@ -6,19 +6,24 @@ import { Button } from '@/components/Button';
 import { Illustration } from '@/components/Illustration';
 import { Screen } from '@/components/Screen';
 import { StatusMessage } from '@/components/StatusMessage';
+import { useAuth } from '@/features/auth/AuthContext';
 
 import { useSplashScreenDismissal } from './useSplashScreenDismissal';
 
 export function NotFoundScreen(): ReactNode {
+  const isSignedIn = useAuth().credentials !== null;
   useSplashScreenDismissal();
   return (
     <Screen>
       <StatusMessage
         drawing={<Illustration icon={Compass} />}
         title="Nothing here"
-        message="That link doesn't lead anywhere. Today's workout is waiting on Home."
+        message="That link doesn't lead anywhere. Let's get you back to today's workout."
       >
-        <Button label="Go to Home" onPress={() => router.dismissTo('/')} />
+        <Button
+          label={isSignedIn ? 'Go to Home' : 'Go to sign-in'}
+          onPress={() => router.dismissTo(isSignedIn ? '/' : '/sign-in')}
+        />
       </StatusMessage>
     </Screen>
   );

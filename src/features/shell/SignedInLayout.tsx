@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useAuth } from '@/features/auth/AuthContext';
 import { WelcomeScreen } from '@/features/auth/WelcomeScreen';
+import { useDraftRestoration } from '@/features/session/useDraftRestoration';
 import { ReminderProvider } from '@/features/settings/ReminderContext';
 import { SyncProvider } from '@/sync/SyncProvider';
 import { useProfile } from '@/sync/useProfile';
@@ -11,6 +12,7 @@ import { useSplashScreenDismissal } from './useSplashScreenDismissal';
 
 function SignedInNavigator(): ReactNode {
   const { data: profile } = useProfile();
+  useDraftRestoration();
   useSplashScreenDismissal();
   if (profile?.hasDisplayName === false) return <WelcomeScreen profile={profile} />;
   return <Stack screenOptions={{ headerShown: false }} />;
