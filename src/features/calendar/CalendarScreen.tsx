@@ -61,7 +61,7 @@ export function CalendarScreen(): ReactNode {
           <StaleDataNotice query={month} />
         </>
       ) : (
-        <QueryFallback query={month} cardHeights={[132]} />
+        <QueryFallback query={month} cardHeights={[132]} isCompact />
       )}
     </Screen>
   );

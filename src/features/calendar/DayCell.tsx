@@ -87,9 +87,9 @@ const createStyles = (palette: Palette) =>
     dot: {
       backgroundColor: palette.accent,
       borderRadius: radii.pill,
-      bottom: 1,
-      height: 6,
+      bottom: 2.5,
+      height: 5,
       position: 'absolute',
-      width: 6,
+      width: 5,
     },
   });

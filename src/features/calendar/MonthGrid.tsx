@@ -56,6 +56,8 @@ export function MonthGrid({
 
   return (
     <CalendarPicker
+      // The picker copies its props to state, so it would show the previous month for one render.
+      key={month}
       // `parseISO` reads the date in the engine's zone, as the picker does. `new Date` would use UTC.
       initialDate={parseISO(month)}
       startFromMonday

@@ -6,17 +6,12 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { exerciseGuides } from '@/features/exercises/exerciseGuides';
 import { PendingPill } from '@/features/progress/PendingPill';
+import { formatSpokenDuration } from '@/features/session/formatSpokenDuration';
 import { formatTimeOfDay } from '@/format/dates';
 import { formatCount, formatDuration } from '@/format/numbers';
 import { useServices } from '@/services/ServicesContext';
 import type { LocalSession } from '@/sync/localSession';
 import { radii, useStyles, type Palette } from '@/theme';
-import { toWholeMinutes } from '@rules/days';
-
-/** A screen reader would read "6:12" as a time of day. */
-function formatSpokenDuration(seconds: number): string {
-  return `${formatCount(toWholeMinutes(seconds), 'minute')} ${formatCount(seconds % 60, 'second')}`;
-}
 
 export function SessionRow({ session }: { session: LocalSession }): ReactNode {
   const styles = useStyles(createStyles);

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Progress } from '@/api/types';
 import { Header } from '@/components/Header';
@@ -16,19 +16,14 @@ import { layout } from '@/theme';
 
 import { GoalCard } from './GoalCard';
 import { SettingsButton } from './SettingsButton';
-import { StartButton } from './StartButton';
 import { StreakCard } from './StreakCard';
 import { SyncStatus } from './SyncStatus';
 import { TierCard } from './TierCard';
 
-/** With larger text, seven weekday letters no longer fit half of the screen's width. */
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.2;
-
 function ProgressCards({ progress }: { progress: Progress }): ReactNode {
-  const { fontScale } = useWindowDimensions();
   const openProgress = () => router.navigate(`/progress/${progress.userId}`);
   return (
-    <View style={[styles.cards, fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE && styles.sideBySide]}>
+    <View style={styles.cards}>
       <StreakCard progress={progress} onPress={openProgress} />
       <TierCard progress={progress} onPress={openProgress} />
     </View>
@@ -36,42 +31,30 @@ function ProgressCards({ progress }: { progress: Progress }): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
-  const refreshAll = useRefreshAll();
-  const today = useToday();
+  const dateText = formatDate(useToday(), 'withWeekday');
   const progress = useOwnProgress();
+  const refreshAll = useRefreshAll();
   useOpenDuePoster();
   return (
     <Screen
       hasTabBar
-      header={
-        <Header
-          overline={formatDate(today, 'withWeekday')}
-          title="Today"
-          trailing={<SettingsButton />}
-        />
-      }
-      // A workout needs nothing from the server, so Start stays available without the figures.
-      footer={!progress.data && progress.error ? <StartButton /> : undefined}
+      header={<Header overline={dateText} title="Today" trailing={<SettingsButton />} />}
       onRefresh={refreshAll}
     >
+      <GoalCard progress={progress.data} />
+      <SyncStatus />
       {progress.data ? (
         <>
-          <GoalCard progress={progress.data} />
-          <SyncStatus />
           <ProgressCards progress={progress.data} />
           <HomeTeamCard />
         </>
       ) : (
-        <>
-          <SyncStatus />
-          <QueryFallback query={progress} cardHeights={[330, 118, 122]} />
-        </>
+        <QueryFallback query={progress} cardHeights={[118, 124]} isCompact />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: layout.cardGap },
-  sideBySide: { flexDirection: 'row' },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: layout.cardGap },
 });

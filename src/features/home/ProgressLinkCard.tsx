@@ -1,11 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
+
+/** Two cards share a row of a 320-point screen. With larger text each takes a row of its own. */
+const MIN_WIDTH = 132;
 
 interface ProgressLinkCardProps {
   symbol: ReactNode;
@@ -25,8 +28,9 @@ export function ProgressLinkCard({
   onPress,
   children,
 }: ProgressLinkCardProps): ReactNode {
+  const flexBasis = MIN_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card aria-label={accessibilityLabel} onPress={onPress} style={styles.card}>
+    <Card aria-label={accessibilityLabel} onPress={onPress} style={[styles.card, { flexBasis }]}>
       <View style={styles.titleRow}>
         {symbol}
         <Text variant="cardTitle" style={styles.text}>
@@ -35,7 +39,7 @@ export function ProgressLinkCard({
       </View>
       {children}
       <View style={styles.footerRow}>
-        <Text variant="label" style={styles.text}>
+        <Text variant="captionStrong" style={styles.text}>
           {footer}
         </Text>
         <Icon source={ChevronRight} size={14} color="textMuted" />
@@ -46,12 +50,18 @@ export function ProgressLinkCard({
 
 const styles = StyleSheet.create({
   card: {
-    flex: 1,
+    flexGrow: 1,
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    // A card's usual 16 on a 390-point screen, and less where the width is short.
+    paddingHorizontal: '4.4%',
     paddingVertical: spacing.sm,
   },
   titleRow: { alignItems: 'center', flexDirection: 'row', gap: 6 },
-  footerRow: { alignItems: 'center', flexDirection: 'row', marginTop: 'auto' },
+  footerRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    marginRight: -spacing.xxs,
+    marginTop: 'auto',
+  },
   text: { flex: 1 },
 });

@@ -26,7 +26,7 @@ export function StreakCard({ progress, onPress }: StreakCardProps): ReactNode {
   const goalDayCount = days.filter(({ status }) => status === 'goalMet').length;
   const title = formatCount(progress.currentStreak, 'day');
   const footer =
-    progress.bestStreak > 0 ? `Best ${formatNumber(progress.bestStreak)}` : 'No streak yet';
+    progress.bestStreak > 0 ? `Best streak ${formatNumber(progress.bestStreak)}` : 'No streak yet';
   const weekSummary = `${formatCount(checkInCount, 'check-in')}, ${formatCount(goalDayCount, 'goal day')}`;
   return (
     <ProgressLinkCard

@@ -28,9 +28,11 @@ export function PosterCanvas({ pictures, scale }: PosterCanvasProps): ReactNode 
 
   useEffect(() => {
     arrival.set(withDelay(ARRIVAL_DELAY_MS, withSpring(1, ARRIVAL_SPRING)));
+  }, [arrival]);
+  useEffect(() => {
     const timer = setTimeout(() => haptics.play('success'), ARRIVAL_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [arrival, haptics]);
+  }, [haptics]);
 
   return (
     <Canvas style={{ height: posterLayout.height * scale, width: posterLayout.width * scale }}>

@@ -13,7 +13,6 @@ export interface Poster {
   hasStreakMilestone: boolean;
   newTier: Tier | null;
   totalEffectiveSeconds: number;
-  isShared: boolean;
 }
 
 function createPoster(milestones: readonly Milestone[]): Poster {
@@ -29,7 +28,6 @@ function createPoster(milestones: readonly Milestone[]): Poster {
     hasStreakMilestone: milestones.some(({ kind }) => kind === 'streak'),
     newTier: milestones.some(({ kind }) => kind === 'tier') ? getPersonalTier(streakDays) : null,
     totalEffectiveSeconds,
-    isShared: milestones.some(({ posterShared }) => posterShared),
   };
 }
 

@@ -33,15 +33,14 @@ function NextMilestoneRow({ currentStreak }: { currentStreak: number }): ReactNo
 }
 
 function PosterRow({ poster }: { poster: Poster }): ReactNode {
-  const { isShared, localDate, milestoneIds, newTier, streakDays } = poster;
+  const { localDate, milestoneIds, newTier, streakDays } = poster;
   const title = newTier
     ? `${tierNames[newTier]} tier · ${streakDays} days`
     : `${streakDays}-day streak`;
-  const date = formatDate(localDate, 'withYear');
   return (
     <ListRow
       title={title}
-      subtitle={isShared ? `${date} · Shared` : date}
+      subtitle={formatDate(localDate, 'withYear')}
       leading={
         newTier ? <TierBadge tier={newTier} size={38} /> : <IconTile icon={Flame} color="flame" />
       }
@@ -72,7 +71,7 @@ export function MilestonesSection({ currentStreak }: { currentStreak: number }):
           )}
         </Card>
       ) : (
-        <QueryFallback query={milestones} cardHeights={[124]} />
+        <QueryFallback query={milestones} cardHeights={[124]} isCompact />
       )}
     </>
   );

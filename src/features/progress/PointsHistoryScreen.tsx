@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
 import { hasErrorCode } from '@/api/ApiError';
@@ -23,7 +23,7 @@ const TITLE = 'Points history';
 function NoPointsMessage({ isOwn }: { isOwn: boolean }): ReactNode {
   return (
     <StatusMessage
-      drawing={<Illustration icon={Sparkles} />}
+      drawing={<Illustration icon={Star} />}
       title="No points yet"
       message={pointsExplanation}
     >

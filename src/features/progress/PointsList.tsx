@@ -1,4 +1,4 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,7 +32,7 @@ function TotalCard({ totalPoints }: { totalPoints: number }): ReactNode {
           points in total
         </Text>
       </View>
-      <Icon source={Sparkles} size={40} color="accent" strokeWidth={1.8} />
+      <Icon source={Star} size={40} color="accent" strokeWidth={1.8} />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -29,7 +29,7 @@ function RecentEntries({ entries }: { entries: readonly LedgerEntry[] }): ReactN
         <ListRow
           title="No points yet"
           subtitle={pointsExplanation}
-          leading={<IconTile icon={Sparkles} />}
+          leading={<IconTile icon={Star} />}
         />
       )}
       {entries.slice(0, RECENT_ENTRY_COUNT).map((entry) => (
@@ -64,7 +64,7 @@ export function RecentPointsSection({ userId }: { userId: string }): ReactNode {
       {points.data ? (
         <RecentEntries entries={points.data.entries} />
       ) : (
-        <QueryFallback query={points} cardHeights={[232]} />
+        <QueryFallback query={points} cardHeights={[232]} isCompact />
       )}
     </>
   );
