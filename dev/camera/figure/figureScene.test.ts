@@ -36,6 +36,12 @@ describe.each(exercises)('%s', (exercise) => {
     expect(listPromptKinds(result)).toEqual([]);
   });
 
+  test('goShallow is seen as an attempt, not as standing still', () => {
+    const { status } = performAction(startSession(exercise), exercise, 'goShallow');
+
+    expect(status.prompt.cause).toBe('shallow');
+  });
+
   test.each([
     ['standStill', 'smallRange'],
     ['goShallow', 'smallRange'],

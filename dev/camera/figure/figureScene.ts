@@ -4,6 +4,7 @@ import {
   standingPoses,
 } from '@/components/figure/exercisePoses';
 import type { FigurePose } from '@/components/figure/skeleton';
+import { exerciseDefinitions } from '@/pose/exercises/exerciseDefinitions';
 import type { Exercise } from '@rules/exercises';
 
 import type { FigurePlacement } from './createPoseFrame';
@@ -17,8 +18,20 @@ export interface FigureScene {
   placement: FigurePlacement;
 }
 
-/** Visible movement that stays short of every exercise's range threshold. */
-const SHALLOW_DEPTH = 0.12;
+/** Depths that the analysis sees as an attempt, but that stay short of the range threshold. */
+const shallowDepths: Record<Exercise, number> = {
+  squat: 0.35,
+  pushUp: 0.2,
+  plank: 0.1,
+  highKnees: 0.35,
+  jumpingJack: 0.35,
+  chairSquat: 0.35,
+  lunge: 0.25,
+  wallSit: 0.1,
+  wallPushUp: 0.25,
+  gluteBridge: 0.35,
+  chairDip: 0.1,
+};
 
 /** A 3:4 frame, like a phone's. */
 const normalPlacement: FigurePlacement = {
@@ -39,7 +52,7 @@ const closePlacement: FigurePlacement = {
 };
 
 function getWorkingPose(exercise: Exercise, elapsedMs: number, depth: number): FigurePose {
-  return exercise === 'plank' || exercise === 'wallSit'
+  return exerciseDefinitions[exercise].mode === 'hold'
     ? getExercisePose(exercise, depth)
     : getRepetitionPose(exercise, elapsedMs, depth);
 }
@@ -54,7 +67,7 @@ function getActionPose(
     case 'exercise':
       return getWorkingPose(exercise, elapsedMs, 1);
     case 'goShallow':
-      return getWorkingPose(exercise, elapsedMs, SHALLOW_DEPTH);
+      return getWorkingPose(exercise, elapsedMs, shallowDepths[exercise]);
     case 'standStill':
     case 'standTooClose':
       return standingPoses[view];

@@ -17,11 +17,23 @@ async function fetchAssetBytes(asset: number): Promise<Uint8Array> {
   return new Uint8Array(await response.arrayBuffer());
 }
 
+function logRuntimeMessage(message: string): void {
+  if (/^(INFO|WARNING):/.test(message)) console.debug(message);
+  else console.error(message);
+}
+
+async function loadRuntime(): Promise<void> {
+  // LiteRT takes Emscripten's options from the global `Module`. Without `printErr`, its messages of
+  // every severity become console errors.
+  Object.assign(globalThis, { Module: { printErr: logRuntimeMessage } });
+  await loadLiteRt(WASM_DIRECTORY_URL);
+}
+
 async function fetchAndCompileModels(): Promise<PoseModels> {
   const [detector, landmarks] = await Promise.all([
     fetchAssetBytes(detectorAsset),
     fetchAssetBytes(landmarksAsset),
-    getGlobalLiteRtPromise() ?? loadLiteRt(WASM_DIRECTORY_URL),
+    getGlobalLiteRtPromise() ?? loadRuntime(),
   ]);
   return compilePoseModels({ detector, landmarks });
 }

@@ -12,38 +12,38 @@ import {
 
 export const chairSquat: Movement = {
   transitionMs: 1300,
-  support: { kind: 'chair', x: -19 },
+  support: { kind: 'chair', x: 0 },
   // The end pose touches the seat, and would read as sitting.
   stillDepth: 0.86,
   createPose: (depth) =>
     solvePose({
-      anchor: anchorRightFoot(0),
+      anchor: anchorRightFoot(19),
       torsoDegrees: interpolate(0, 38, depth),
       headDegrees: interpolate(0, 14, depth),
       hasClosedHands: true,
       rightArm: [interpolate(14, 30, depth), interpolate(128, 140, depth), 144],
       leftArm: [interpolate(22, 38, depth), interpolate(130, 142, depth), 150],
       rightLeg: [interpolate(3, 81, depth), interpolate(-3, -19, depth), 0],
-      leftLeg: plantFoot(FAR_LIMB_OFFSET_CM),
+      leftLeg: plantFoot(19 + FAR_LIMB_OFFSET_CM),
     }),
 };
 
 export const chairDip: Movement = {
   transitionMs: 1100,
-  support: { kind: 'chair', x: 0 },
+  support: { kind: 'chair', x: -26 },
   stillDepth: 0.85,
   createPose(depth) {
-    const shoulder = { x: interpolate(0, 8, depth), y: interpolate(-99.8, -77, depth) };
+    const shoulder = { x: interpolate(-26, -18, depth), y: interpolate(-99.8, -77, depth) };
     const wristY = -CHAIR.seatHeightCm - WRIST_HEIGHT_CM;
-    const arm = { target: { x: -13, y: wristY }, extremityDegrees: 88 };
+    const arm = { target: { x: -39, y: wristY }, extremityDegrees: 88 };
     return solvePose({
       anchor: { limbName: 'rightArm', joint: 'root', position: shoulder },
       torsoDegrees: interpolate(-17, -8, depth),
       headDegrees: interpolate(-3, 4, depth),
       rightArm: arm,
       leftArm: arm,
-      rightLeg: plantFoot(74),
-      leftLeg: plantFoot(74 + FAR_LIMB_OFFSET_CM),
+      rightLeg: plantFoot(48),
+      leftLeg: plantFoot(48 + FAR_LIMB_OFFSET_CM),
     });
   },
 };
@@ -52,21 +52,21 @@ export const chairDip: Movement = {
 export const wallSit: Movement = {
   transitionMs: 1200,
   endPoseMs: 4000,
-  support: { kind: 'wall', x: -57 },
+  support: { kind: 'wall', x: -39 },
   createPose: (depth) =>
     solvePose({
       anchor: {
         limbName: 'rightLeg',
         joint: 'root',
-        position: { x: -43, y: interpolate(-79, -51, depth) },
+        position: { x: -25, y: interpolate(-79, -51, depth) },
       },
       torsoDegrees: -1,
       headDegrees: -4,
       hasClosedHands: true,
       rightArm: [14, 132, 140],
       leftArm: [24, 138, 146],
-      rightLeg: plantFoot(0),
-      leftLeg: plantFoot(-FAR_LIMB_OFFSET_CM),
+      rightLeg: plantFoot(18),
+      leftLeg: plantFoot(18 - FAR_LIMB_OFFSET_CM),
     }),
 };
 
