@@ -67,11 +67,7 @@ export function PoseOverlay({
               strokeDasharray={[2.2 * lineWidth, 2.6 * lineWidth]}
             />
           )}
-          <AnimatedPath
-            testID="skeleton-bones"
-            animatedProps={boneProps}
-            stroke={palette[boneColor]}
-          />
+          <AnimatedPath animatedProps={boneProps} stroke={palette[boneColor]} />
           <AnimatedPath
             animatedProps={jointProps}
             stroke={palette.text}

@@ -6,7 +6,7 @@ import { usePalette } from '@/theme';
 
 /** Keeps white text at 4.5:1 over a white wall. */
 const MIN_OPACITY = 0.56;
-const FADE_HEIGHT = 64;
+const FADE_HEIGHT = 72;
 
 type Edge = 'top' | 'bottom';
 
@@ -50,11 +50,11 @@ export function Scrim({ edge, style, children }: ScrimProps): ReactNode {
   return (
     <View style={[styles.scrim, styles[edge]]}>
       <View style={style}>
-        <Gradient id={`${edge}Scrim`} edge={edge} opacities={[1, MIN_OPACITY]} />
+        <Gradient id={`${edge}Scrim`} edge={edge} opacities={[1, 1, 0.86, MIN_OPACITY]} />
         {children}
       </View>
       <View style={styles.fade}>
-        <Gradient id={`${edge}Fade`} edge={edge} opacities={[MIN_OPACITY, 0.3, 0.1, 0]} />
+        <Gradient id={`${edge}Fade`} edge={edge} opacities={[MIN_OPACITY, 0.34, 0.12, 0]} />
       </View>
     </View>
   );

@@ -9,7 +9,6 @@ import { ProgressRing } from '@/components/ProgressRing';
 import { Text } from '@/components/Text';
 import { formatCount, formatDuration } from '@/format/numbers';
 import { useToday } from '@/sync/SyncContext';
-import { spacing } from '@/theme';
 import { toWholeMinutes, type DailyProgress } from '@rules/days';
 import { MIN_EFFECTIVE_SECONDS } from '@rules/sessionLimits';
 
@@ -40,7 +39,7 @@ interface ResultCardProps {
 
 /** The effective time, in a ring that fills towards the day's goal or else the minimum to save. */
 export function ResultCard({ session, dailyRecord }: ResultCardProps): ReactNode {
-  const ringSize = useIsShortScreen() ? 128 : 176;
+  const ringSize = useIsShortScreen() ? 128 : 164;
   const { effectiveSeconds } = session;
   const missingSeconds = MIN_EFFECTIVE_SECONDS - effectiveSeconds;
   const progress = dailyRecord
@@ -74,5 +73,5 @@ export function ResultCard({ session, dailyRecord }: ResultCardProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: spacing.md },
+  card: { alignItems: 'center' },
 });
