@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/services/services';
@@ -29,14 +29,14 @@ async function readRecords<StoredRecord>(
   storage: KeyValueStorage,
   { name, schema }: RecordFormat<StoredRecord>,
 ): Promise<StoredRecord[]> {
-  const rowSchema = z.object({ version: z.literal(FORMAT_VERSION), record: z.unknown() });
+  const rowSchema = v.object({ version: v.literal(FORMAT_VERSION), record: schema });
   const records: StoredRecord[] = [];
 
   async function readRow(key: string): Promise<void> {
     const text = await storage.getItem(key);
     if (text === null) return;
     try {
-      records.push(schema.parse(rowSchema.parse(JSON.parse(text)).record));
+      records.push(v.parse(rowSchema, JSON.parse(text)).record);
     } catch {
       await storage.setItem(`unreadable:${key}`, text);
     }

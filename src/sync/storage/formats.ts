@@ -1,5 +1,6 @@
 import { exercises } from '@rules/exercises';
-import * as z from 'zod/mini';
+// Not zod: Metro does not tree-shake, so all of zod's locales would add 0.5 MB to the app.
+import * as v from 'valibot';
 
 /**
  * A kind of stored record. Each record is one row, `<name>:<id>`, that holds
@@ -7,54 +8,54 @@ import * as z from 'zod/mini';
  */
 export interface RecordFormat<StoredRecord> {
   name: string;
-  schema: z.ZodMiniType<StoredRecord>;
+  schema: v.GenericSchema<StoredRecord>;
 }
 
 export const FORMAT_VERSION = 1;
 
 // Types only: the server judges the values, and a session that it refuses must stay visible.
 const sessionShape = {
-  id: z.string(),
-  exercise: z.enum(exercises),
-  startedAt: z.iso.datetime({ offset: true }),
-  endedAt: z.iso.datetime({ offset: true }),
-  localDate: z.iso.date(),
-  effectiveSeconds: z.number(),
-  totalSeconds: z.number(),
-  reps: z.nullable(z.number()),
-  promptCounts: z.object({
-    outOfFrame: z.number(),
-    lowLight: z.number(),
-    smallRange: z.number(),
-    badAngle: z.number(),
+  id: v.string(),
+  exercise: v.picklist(exercises),
+  startedAt: v.pipe(v.string(), v.isoTimestamp()),
+  endedAt: v.pipe(v.string(), v.isoTimestamp()),
+  localDate: v.pipe(v.string(), v.isoDate()),
+  effectiveSeconds: v.number(),
+  totalSeconds: v.number(),
+  reps: v.nullable(v.number()),
+  promptCounts: v.object({
+    outOfFrame: v.number(),
+    lowLight: v.number(),
+    smallRange: v.number(),
+    badAngle: v.number(),
   }),
 };
 
 /** A saved session that the server has not confirmed. */
 export const sessionFormat = {
   name: 'session',
-  schema: z.object({ ...sessionShape, syncState: z.enum(['pending', 'failed']) }),
+  schema: v.object({ ...sessionShape, syncState: v.picklist(['pending', 'failed']) }),
 };
 
 /** A session that is neither saved nor discarded. */
-export const draftFormat = { name: 'draft', schema: z.object(sessionShape) };
+export const draftFormat = { name: 'draft', schema: v.object(sessionShape) };
 
 /** A session saved on this phone whose poster, if it earns one, has not opened. */
 export const posterCandidateFormat = {
   name: 'posterCandidate',
-  schema: z.object({ id: sessionShape.id, endedAt: sessionShape.endedAt }),
+  schema: v.object({ id: sessionShape.id, endedAt: sessionShape.endedAt }),
 };
 
 /** A milestone whose poster was shared, which the server does not know yet. */
-export const posterShareFormat = { name: 'posterShare', schema: z.object({ id: z.string() }) };
+export const posterShareFormat = { name: 'posterShare', schema: v.object({ id: v.string() }) };
 
 /** The last reply to a query. */
 export const cachedQueryFormat = {
   name: 'cache',
-  schema: z.object({
-    id: z.string(),
-    queryKey: z.array(z.unknown()),
-    data: z.unknown(),
-    updatedAtMs: z.number(),
+  schema: v.object({
+    id: v.string(),
+    queryKey: v.array(v.unknown()),
+    data: v.unknown(),
+    updatedAtMs: v.number(),
   }),
 };
