@@ -42,6 +42,6 @@ test('signing out with an unsent session', async ({ phone, createUser, captureSt
   await saveWorkout(phone, 1);
   await phone.pressButton(/Settings/i);
   await phone.pressButton('Sign out');
-  await expect(phone.sheet).toContainText("1 session hasn't been sent yet");
+  await expect(phone.sheet).toContainText("1 workout hasn't been sent yet");
   await captureState('settings-signing-out-unsent');
 });

@@ -19,7 +19,7 @@ export function SignInHero(): ReactNode {
   const rowWidth = Math.min(width, layout.maxContentWidth) - 2 * (layout.gutter + spacing.xs);
   return (
     <View style={styles.hero}>
-      <TallyMark width={isNarrow ? 52 : 76} />
+      <TallyMark width={76} />
       <Text role="heading" variant={headlineVariant} style={styles.spaced}>
         Five friends.{'\n'}Every day.{'\n'}
         <Text variant={headlineVariant} color="accent">
@@ -29,16 +29,18 @@ export function SignInHero(): ReactNode {
       <Text variant={isNarrow ? 'callout' : 'body'} color="textSecondary">
         Tallyfive counts your workout with your camera. The video never leaves your phone.
       </Text>
-      <Card variant="hero" style={[styles.figures, !isNarrow && styles.tallFigures]}>
-        {FEATURED_EXERCISES.map((exercise) => (
-          <ExerciseFigure
-            key={exercise}
-            exercise={exercise}
-            size={rowWidth / FEATURED_EXERCISES.length}
-            hasSharedScale
-          />
-        ))}
-      </Card>
+      {!isNarrow && (
+        <Card variant="hero" style={styles.figures}>
+          {FEATURED_EXERCISES.map((exercise) => (
+            <ExerciseFigure
+              key={exercise}
+              exercise={exercise}
+              size={rowWidth / FEATURED_EXERCISES.length}
+              hasSharedScale
+            />
+          ))}
+        </Card>
+      )}
     </View>
   );
 }
@@ -46,6 +48,12 @@ export function SignInHero(): ReactNode {
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, gap: spacing.sm, justifyContent: 'center', paddingTop: spacing.xs },
   spaced: { marginTop: spacing.xxs },
-  figures: { flexDirection: 'row', gap: 0, justifyContent: 'center', paddingHorizontal: 0 },
-  tallFigures: { marginTop: spacing.sm, paddingVertical: spacing.xl },
+  figures: {
+    flexDirection: 'row',
+    gap: 0,
+    justifyContent: 'center',
+    paddingHorizontal: 0,
+    marginTop: spacing.sm,
+    paddingVertical: spacing.xl,
+  },
 });

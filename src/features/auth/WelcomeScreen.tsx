@@ -18,7 +18,12 @@ export function WelcomeScreen({ profile }: { profile: Profile }): ReactNode {
   return (
     <Screen
       header={<Header overline="Welcome to Tallyfive" title="What's your name?" />}
-      footer={<Button label="Continue" isLoading={isSaving} onPress={saveName} />}
+      footer={
+        <>
+          <Button label="Continue" isLoading={isSaving} onPress={saveName} />
+          <SignOutButton variant="plain" />
+        </>
+      }
     >
       <Card variant="hero" style={styles.preview}>
         <Avatar name={fieldProps.value.trim() || '?'} color={profile.avatarColor} size={64} />
@@ -27,7 +32,6 @@ export function WelcomeScreen({ profile }: { profile: Profile }): ReactNode {
         </Text>
       </Card>
       <TextField {...fieldProps} hint="You can change it later in Settings." />
-      <SignOutButton variant="plain" />
     </Screen>
   );
 }

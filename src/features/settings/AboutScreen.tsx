@@ -35,7 +35,7 @@ const privacyFacts = [
   {
     icon: Trash,
     title: 'Leave whenever you like',
-    subtitle: 'Deleting your account erases your data at once.',
+    subtitle: 'Deleting your account erases your data.',
   },
 ];
 
@@ -50,8 +50,8 @@ export function AboutScreen(): ReactNode {
     <Screen header={<Header title="Privacy and credits" onBack={navigateBack} />}>
       <StatusMessage
         drawing={<Illustration icon={ShieldCheck} />}
-        title="Video never leaves your phone"
-        message="Each picture from the camera is checked on your phone and dropped at once. Nothing is recorded."
+        title="Video stays on your phone"
+        message="Each camera picture is checked and dropped at once. Nothing is recorded."
       />
       <Card variant="list">
         {privacyFacts.map(({ icon, ...fact }) => (

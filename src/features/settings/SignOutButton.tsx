@@ -12,8 +12,8 @@ function describeSignOut(unsentCount: number): string {
     return 'Your streak and points stay with your account. Reminders on this phone will stop.';
   }
   return unsentCount === 1
-    ? "1 session hasn't been sent yet. It stays on this phone until you sign in here again."
-    : `${unsentCount} sessions haven't been sent yet. They stay on this phone until you sign in here again.`;
+    ? "1 workout hasn't been sent yet. It stays on this phone until you sign in here again."
+    : `${unsentCount} workouts haven't been sent yet. They stay on this phone until you sign in here again.`;
 }
 
 export function SignOutButton({ variant }: { variant: ButtonVariant }): ReactNode {
