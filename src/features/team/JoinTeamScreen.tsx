@@ -19,7 +19,7 @@ import { FactList } from './FactList';
 import { codeLocationFact, getRefusalAdvice, privacyFacts } from './join/joinFacts';
 import { TeamPreviewCard } from './join/TeamPreviewCard';
 import { useJoinForm } from './join/useJoinForm';
-import { useDismissToTeamTab } from './teamNavigation';
+import { dismissToTeamTab, useDismissToTeamTab } from './teamNavigation';
 
 export function JoinTeamScreen(): ReactNode {
   const form = useJoinForm();

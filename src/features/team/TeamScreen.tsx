@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { QueryFallback } from '@/features/loading/QueryFallback';
 import { StaleDataNotice } from '@/features/progress/StaleDataNotice';
+import { useRefreshAll } from '@/features/progress/useRefreshAll';
 import { useSync } from '@/sync/SyncContext';
 
 import { FormerTeamMessage } from './overview/FormerTeamMessage';
@@ -36,7 +37,7 @@ function TeamHeader({ team }: { team: Team }): ReactNode {
 }
 
 export function TeamScreen(): ReactNode {
-  const { sendQueue } = useSync();
+  const refreshAll = useRefreshAll();
   const query = useMembershipQuery();
   const team = query.data?.team;
 
@@ -57,7 +58,7 @@ export function TeamScreen(): ReactNode {
     <Screen
       hasTabBar
       header={team ? <TeamHeader team={team} /> : <Header title="Team" />}
-      onRefresh={() => Promise.all([sendQueue(), query.refetch()])}
+      onRefresh={refreshAll}
     >
       {renderContent()}
     </Screen>
