@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, gte, sql } from 'drizzle-orm';
 
 import { definePreparedQuery, type Executor } from '../db/database';
 import { dailyRecords, memberships, users } from '../db/tables';
@@ -9,10 +9,11 @@ import { buildMinimumSchedule } from '../rules/minimum';
 import { summarizeProgress, type ProgressState } from '../rules/progress';
 import type { Progress } from './schemas';
 import {
-  selectDailyProgress,
+  selectDailyTuples,
   selectMinimumChanges,
   selectSessionIds,
   selectStreaks,
+  toDailyProgressList,
 } from './subqueries';
 
 type UserRow = typeof users.$inferSelect;
@@ -30,7 +31,10 @@ const getSnapshotQuery = definePreparedQuery((executor) => {
       user: users,
       membership: { teamId: memberships.teamId, joinedAt: memberships.joinedAt },
       minimumChanges: selectMinimumChanges(memberships.teamId, startDate),
-      dailyRecords: selectDailyProgress(eq(dailyRecords.userId, users.id), startDate),
+      dailyTuples: selectDailyTuples(
+        eq(dailyRecords.userId, users.id),
+        gte(dailyRecords.localDate, startDate),
+      ),
       streaks: selectStreaks(users.id, startDate),
       sessionIds: selectSessionIds(users.id, startDate),
     })
@@ -59,7 +63,7 @@ export async function getUserSnapshot(
     totalPoints: user.totalPoints,
     totalEffectiveSeconds: user.totalEffectiveSeconds,
     bestStreak: user.bestStreak,
-    dailyRecords: row.dailyRecords,
+    dailyRecords: toDailyProgressList(row.dailyTuples),
     streaks: row.streaks,
     minimumSchedule: membership
       ? buildMinimumSchedule(row.minimumChanges, membership.joinedDate, user.timezone)

@@ -1,6 +1,6 @@
 // Each subquery returns a list as one JSON value, so that a single statement reads a whole
 // progress or team: in one round trip, and from one database snapshot.
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { dailyRecords, sessions, streaks, teamMinimums } from '../db/tables';
 import { createDailyProgress, type DailyProgress } from '../rules/days';
@@ -8,17 +8,22 @@ import type { LocalDate } from '../rules/localDate';
 import type { MinimumChange } from '../rules/minimum';
 import type { Streak } from '../rules/streaks';
 
-/** Selects the daily records that match `condition`, from `startDate` on, oldest first. */
-export function selectDailyProgress(condition: SQL, startDate: SQLWrapper): SQL<DailyProgress[]> {
+/** A daily record as an array, which is much cheaper to encode and parse than an object. */
+export type DailyTuple = [localDate: LocalDate, effectiveSeconds: number, minApplied: number];
+
+export function toDailyProgressList(tuples: DailyTuple[]): DailyProgress[] {
+  return tuples.map((tuple) => createDailyProgress(...tuple));
+}
+
+/** Selects the daily records that match all of `conditions`, oldest first. */
+export function selectDailyTuples(...conditions: SQL[]): SQL<DailyTuple[]> {
   const { localDate, effectiveSeconds, minApplied } = dailyRecords;
   return sql`to_json(array(
     select json_build_array(${localDate}, ${effectiveSeconds}, ${minApplied})
     from ${dailyRecords}
-    where ${condition} and ${localDate} >= ${startDate}
+    where ${and(...conditions)}
     order by ${localDate}
-  ))`.mapWith((rows: [LocalDate, number, number][]) =>
-    rows.map((row) => createDailyProgress(...row)),
-  );
+  ))`;
 }
 
 /** Selects the user's streaks that end on the day before `startDate` or later, oldest first. */

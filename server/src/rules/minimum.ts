@@ -18,16 +18,16 @@ export interface MinimumChange {
 
 /**
  * Converts a team's `changes`, oldest first, to a member's periods. The first value applies from
- * the date of joining, and each later one from the member's day after it was set.
+ * `firstDate`, and each later one from the member's day after it was set.
  */
 export function buildMinimumSchedule(
   changes: readonly MinimumChange[],
-  joinedDate: LocalDate,
+  firstDate: LocalDate,
   timeZone: string,
 ): MinimumPeriod[] {
   const periods = changes.map(({ changedAtMs, minMinutes }, index) => {
-    const startDate = index === 0 ? joinedDate : addDays(getLocalDate(changedAtMs, timeZone), 1);
-    return { startDate: startDate > joinedDate ? startDate : joinedDate, minMinutes };
+    const startDate = index === 0 ? firstDate : addDays(getLocalDate(changedAtMs, timeZone), 1);
+    return { startDate: startDate > firstDate ? startDate : firstDate, minMinutes };
   });
   return periods.filter((period, index) => period.startDate !== periods[index + 1]?.startDate);
 }

@@ -1,10 +1,16 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 
 import { definePreparedQuery, type Executor } from '../db/database';
 import { dailyRecords, memberships, teams, users } from '../db/tables';
 import { ProblemError } from '../http/problem';
 import { DEFAULT_DISPLAY_NAME } from '../profiles/users';
-import { selectDailyProgress, selectMinimumChanges, selectStreaks } from '../progress/subqueries';
+import {
+  selectDailyTuples,
+  selectMinimumChanges,
+  selectStreaks,
+  toDailyProgressList,
+  type DailyTuple,
+} from '../progress/subqueries';
 import { toWholeMinutes, type DailyProgress } from '../rules/days';
 import {
   addDays,
@@ -13,37 +19,88 @@ import {
   listDatesEndingAt,
   type LocalDate,
 } from '../rules/localDate';
-import { buildMinimumSchedule } from '../rules/minimum';
+import { buildMinimumSchedule, type MinimumChange } from '../rules/minimum';
 import { summarizeProgress } from '../rules/progress';
+import type { Streak } from '../rules/streaks';
 import { getTeamGoalRate, TEAM_WINDOW_DAYS } from '../rules/teams';
 import { getTeamTier } from '../rules/tiers';
-import type { Team, TeamDay } from './schemas';
+import type { Team, TeamDay, TeamMember } from './schemas';
+
+interface MemberRow {
+  userId: string;
+  displayName: string | null;
+  avatarColor: string;
+  timezone: string;
+  isOwner: boolean;
+  joinedAt: string;
+  dailyTuples: DailyTuple[];
+  streaks: Streak[];
+}
+
+interface MemberDays {
+  row: MemberRow;
+  today: LocalDate;
+  dailyRecords: DailyProgress[];
+}
 
 const getTeamQuery = definePreparedQuery((executor) => {
-  const teamId = sql.placeholder('teamId');
   const earliestToday = sql.placeholder('earliestToday');
-  const startDate = sql.placeholder('startDate');
+  // With only a lower bound, PostgreSQL misjudges the row count and plans each execution anew.
+  const isInWindow = between(
+    dailyRecords.localDate,
+    sql.placeholder('startDate'),
+    sql.placeholder('latestToday'),
+  );
+  const memberRows = executor
+    .select({
+      json: sql`json_build_object(
+        'userId', ${users.id},
+        'displayName', ${users.displayName},
+        'avatarColor', ${users.avatarColor},
+        'timezone', ${users.timezone},
+        'isOwner', ${memberships.isOwner},
+        'joinedAt', ${memberships.joinedAt},
+        'dailyTuples', ${selectDailyTuples(eq(dailyRecords.userId, users.id), isInWindow)},
+        'streaks', ${selectStreaks(users.id, earliestToday)}
+      )`,
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(eq(memberships.teamId, teams.id))
+    .orderBy(memberships.joinedAt, memberships.memberIndex);
+
   return executor
     .select({
       team: teams,
-      minimumChanges: selectMinimumChanges(teamId, earliestToday),
-      teamRecords: selectDailyProgress(eq(dailyRecords.teamId, teamId), startDate),
-      userId: users.id,
-      displayName: users.displayName,
-      avatarColor: users.avatarColor,
-      timezone: users.timezone,
-      isOwner: memberships.isOwner,
-      joinedAt: memberships.joinedAt,
-      dailyRecords: selectDailyProgress(eq(dailyRecords.userId, users.id), startDate),
-      streaks: selectStreaks(users.id, earliestToday),
+      minimumChanges: selectMinimumChanges(teams.id, earliestToday),
+      dailyTuples: selectDailyTuples(eq(dailyRecords.teamId, teams.id), isInWindow),
+      memberRows: sql<MemberRow[]>`to_json(array(${memberRows}))`,
     })
     .from(teams)
     .innerJoin(memberships, eq(memberships.teamId, teams.id))
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(eq(teams.id, teamId))
-    .orderBy(memberships.joinedAt, memberships.memberIndex)
+    .where(
+      and(
+        eq(teams.id, sql.placeholder('teamId')),
+        eq(memberships.userId, sql.placeholder('callerId')),
+      ),
+    )
     .prepare('select_team');
 });
+
+function toTeamMember(
+  { row, today, dailyRecords }: MemberDays,
+  minimumChanges: MinimumChange[],
+): TeamMember {
+  const minimumSchedule = buildMinimumSchedule(minimumChanges, today, row.timezone);
+  return {
+    userId: row.userId,
+    displayName: row.displayName ?? DEFAULT_DISPLAY_NAME,
+    avatarColor: row.avatarColor,
+    isOwner: row.isOwner,
+    joinedAt: new Date(row.joinedAt).toISOString(),
+    ...summarizeProgress({ dailyRecords, streaks: row.streaks, minimumSchedule }, today),
+  };
+}
 
 function buildTrend(teamId: string, teamRecords: DailyProgress[], endDate: LocalDate): TeamDay[] {
   return listDatesEndingAt(endDate, TEAM_WINDOW_DAYS).map((localDate) => {
@@ -66,34 +123,30 @@ export async function getTeam(
   teamId: string,
   now: Date,
 ): Promise<Team> {
-  // The members' zones are not known yet, so the query covers the earliest date anywhere.
-  const earliestToday = getLocalDateBounds(now.getTime()).earliest;
-  const startDate = addDays(earliestToday, -TEAM_WINDOW_DAYS);
-  const rows = await getTeamQuery(executor).execute({ teamId, earliestToday, startDate });
-  const callerIndex = rows.findIndex(({ userId }) => userId === callerId);
-  if (callerIndex < 0) throw new ProblemError('notFound');
-
-  const { team, minimumChanges, teamRecords } = rows[0]!;
-  const days = rows.map((row) => ({
-    today: getLocalDate(now.getTime(), row.timezone),
-    dailyRecords: row.dailyRecords,
-  }));
-  const members = rows.map((row, index) => {
-    const { today } = days[index]!;
-    const minimumSchedule = buildMinimumSchedule(minimumChanges, today, row.timezone);
-    return {
-      userId: row.userId,
-      displayName: row.displayName ?? DEFAULT_DISPLAY_NAME,
-      avatarColor: row.avatarColor,
-      isOwner: row.isOwner,
-      joinedAt: row.joinedAt.toISOString(),
-      ...summarizeProgress({ ...row, minimumSchedule }, today),
-    };
+  // The members' zones are not known yet, so the query covers today's date in all zones.
+  const { earliest, latest } = getLocalDateBounds(now.getTime());
+  const [result] = await getTeamQuery(executor).execute({
+    teamId,
+    callerId,
+    startDate: addDays(earliest, -TEAM_WINDOW_DAYS),
+    earliestToday: earliest,
+    latestToday: latest,
   });
-  const caller = members[callerIndex]!;
-  const goalRate = getTeamGoalRate(days);
+  if (!result) throw new ProblemError('notFound');
+
+  const { team, minimumChanges, dailyTuples, memberRows } = result;
+  const memberDays = memberRows.map((row) => ({
+    row,
+    today: getLocalDate(now.getTime(), row.timezone),
+    dailyRecords: toDailyProgressList(row.dailyTuples),
+  }));
+  const members = memberDays.map((days) => toTeamMember(days, minimumChanges));
+  const caller = members.find(({ userId }) => userId === callerId)!;
+  const goalRate = getTeamGoalRate(memberDays);
   return {
-    ...team,
+    id: team.id,
+    name: team.name,
+    inviteCode: team.inviteCode,
     createdAt: team.createdAt.toISOString(),
     ownerId: members.find(({ isOwner }) => isOwner)!.userId,
     dailyMinMinutes: minimumChanges.at(-1)!.minMinutes,
@@ -103,6 +156,6 @@ export async function getTeam(
     tier: getTeamTier(goalRate),
     goalRate,
     members,
-    trend: buildTrend(teamId, teamRecords, caller.localDate),
+    trend: buildTrend(teamId, toDailyProgressList(dailyTuples), caller.localDate),
   };
 }

@@ -61,6 +61,7 @@ const teamPreviewSchema = z
 const teamParamsSchema = z.object({ teamId: idSchema });
 
 export type Team = z.infer<typeof teamSchema>;
+export type TeamMember = z.infer<typeof teamMemberSchema>;
 export type TeamDay = z.infer<typeof teamDaySchema>;
 export type NewTeam = z.infer<typeof newTeamSchema>;
 export type TeamPreview = z.infer<typeof teamPreviewSchema>;
