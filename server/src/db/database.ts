@@ -2,7 +2,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-import { DatabaseConnectionError } from './errors';
+import { DatabaseConnectionError, isDatabaseUnavailable } from './errors';
 
 // Half of the app's 10 s request timeout, so that it receives a 503 before it gives up.
 const DATABASE_TIMEOUT_MS = 5_000;
@@ -65,7 +65,9 @@ export async function runTransaction<Result>(
     await transaction.execute('commit');
     return result;
   } catch (error) {
-    await transaction.execute('rollback').catch(() => (isClientBroken = true));
+    // Discarding the connection also rolls back, and doesn't wait for a second timeout.
+    isClientBroken = isDatabaseUnavailable(error);
+    if (!isClientBroken) await transaction.execute('rollback').catch(() => (isClientBroken = true));
     throw error;
   } finally {
     client.release(isClientBroken);
