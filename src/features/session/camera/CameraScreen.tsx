@@ -2,16 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Header } from '@/components/Header';
+import { navigateBack } from '@/components/navigateBack';
 import { Screen } from '@/components/Screen';
 import { exerciseGuides } from '@/features/exercises/exerciseGuides';
 import type { SessionStatus } from '@/pose/session/sessionTypes';
 
 import type { SessionStore } from '../sessionStore';
 import { SetupControls } from '../setup/SetupControls';
-import { SetupHeader } from '../setup/SetupHeader';
 import { SetupOverlay } from '../setup/SetupOverlay';
 import { isSetupPhase } from '../setup/setupStatus';
 import type { DailyGoal } from '../useDailyGoal';
+import { VoiceSwitch } from '../voice/VoiceSwitch';
 import { CountingEdge } from '../workout/CountingEdge';
 import { LeaveGuard } from '../workout/LeaveGuard';
 import { WorkoutControls } from '../workout/WorkoutControls';
@@ -36,7 +38,7 @@ export function CameraScreen({ store, status, camera, goal }: CameraScreenProps)
 
   const { header, overlay, footer, edge } = isSetupPhase(status)
     ? {
-        header: <SetupHeader exerciseName={exerciseName} camera={camera} />,
+        header: <Header title={exerciseName} onBack={navigateBack} trailing={<VoiceSwitch />} />,
         overlay: <SetupOverlay exercise={exercise} status={status} camera={camera} />,
         footer: <SetupControls status={status} camera={camera} dispatch={dispatch} />,
       }

@@ -40,15 +40,11 @@ function CheckLight({ label, icon, state }: CheckLightProps): ReactNode {
       accessible
       role="img"
       aria-label={`${label}: ${appearance.description}`}
-      style={[
-        styles.light,
-        isShortScreen && styles.shortLight,
-        { backgroundColor: palette[appearance.fill] },
-      ]}
+      style={[styles.light, { backgroundColor: palette[appearance.fill] }]}
     >
       <Icon
         source={appearance.icon ?? icon}
-        size={isShortScreen ? 24 : 34}
+        size={isShortScreen ? 24 : 38}
         color={appearance.content}
         strokeWidth={2.8}
       />
@@ -76,8 +72,7 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
     borderRadius: radii.lg,
     flex: 1,
-    gap: spacing.xxs,
-    paddingVertical: spacing.sm,
+    paddingBottom: spacing.sm,
+    paddingTop: spacing.xs,
   },
-  shortLight: { gap: 0, paddingVertical: spacing.xxs },
 });

@@ -1,7 +1,9 @@
 import Flag from 'lucide-react-native/icons/flag';
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import type { SessionStatus } from '@/pose/session/sessionTypes';
 
@@ -9,6 +11,16 @@ import { ButtonRow } from '../ButtonRow';
 import type { Camera } from '../camera/useCamera';
 import type { SessionStore } from '../sessionStore';
 import { CheckLights } from './CheckLights';
+
+function CameraSwitch({ camera }: { camera: Camera }): ReactNode {
+  return (
+    <IconButton
+      icon={SwitchCamera}
+      accessibilityLabel={`Switch to the ${camera.facing === 'front' ? 'back' : 'front'} camera`}
+      onPress={camera.switchFacing}
+    />
+  );
+}
 
 interface SetupControlsProps {
   status: SessionStatus;
@@ -21,7 +33,7 @@ export function SetupControls({ status, camera, dispatch }: SetupControlsProps):
   return (
     <>
       {isCameraReady && <CheckLights status={status} />}
-      <ButtonRow>
+      <ButtonRow trailing={camera.hasPermission && <CameraSwitch camera={camera} />}>
         <Button
           label="Begin"
           isDisabled={!status.canBegin}

@@ -80,7 +80,7 @@ export function SetupOverlay({ exercise, status, camera }: SetupOverlayProps): R
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    hint: { paddingHorizontal: layout.gutter, paddingVertical: spacing.xxs },
+    hint: { paddingHorizontal: spacing.xxxl },
     cover: { ...StyleSheet.absoluteFill, backgroundColor: palette.screen },
     coverContent: { flexGrow: 1, paddingHorizontal: layout.gutter },
   });

@@ -52,10 +52,7 @@ export function SummaryScreen({ session, ending, onKeepGoing }: SummaryScreenPro
       footer={<SummaryActions session={session} canSave={canSave} onKeepGoing={onKeepGoing} />}
     >
       {ending === 'restored' && (
-        <Notice
-          icon={History}
-          message="The app closed before you saved, so we kept your session."
-        />
+        <Notice icon={History} message="The app closed, but we kept your session." />
       )}
       {ending === 'timeLimit' && <Notice message="A session finishes by itself after 4 hours." />}
       <ResultCard session={session} dailyRecord={outcome?.dailyRecord} />

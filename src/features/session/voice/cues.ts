@@ -36,7 +36,7 @@ export function getEventCue(event: SessionEvent): Cue {
       return { text: 'Paused', priority: 'announcement', haptic: 'warning' };
     case 'autoPaused':
       return {
-        text: 'Paused. Step back into view to carry on.',
+        text: 'Paused. Step into view to resume.',
         priority: 'announcement',
         haptic: 'warning',
       };

@@ -10,7 +10,7 @@ import { useIsShortScreen } from '../useIsShortScreen';
 const colorsByTone = {
   warning: { fill: 'warning', content: 'onWarning' },
   success: { fill: 'success', content: 'onSuccess' },
-  neutral: { fill: 'inset', content: 'text' },
+  neutral: { fill: 'track', content: 'text' },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
 
 export interface BannerProps {

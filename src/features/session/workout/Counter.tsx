@@ -10,7 +10,7 @@ import { formatSpokenDuration } from '../formatSpokenDuration';
 import { Pop } from '../Pop';
 
 /** The room that the unit takes beside the number. */
-const UNIT_WIDTH = 60;
+const UNIT_WIDTH = 66;
 
 interface CounterProps {
   /** Null for a hold, which shows `heldSeconds` instead. */
@@ -21,8 +21,8 @@ interface CounterProps {
 
 function getCounterText(reps: number | null, heldSeconds: number) {
   if (reps === null) {
-    const description = `Held for ${formatSpokenDuration(heldSeconds)}`;
-    return { value: formatDuration(heldSeconds), unit: 'Held', description };
+    const description = `This hold: ${formatSpokenDuration(heldSeconds)}`;
+    return { value: formatDuration(heldSeconds), unit: 'This\nhold', description };
   }
   const description = formatCount(reps, 'rep');
   return { value: String(reps), unit: reps === 1 ? 'Rep' : 'Reps', description };
@@ -31,7 +31,12 @@ function getCounterText(reps: number | null, heldSeconds: number) {
 export function Counter({ reps, heldSeconds, maxWidth }: CounterProps): ReactNode {
   const { value, unit, description } = getCounterText(reps, heldSeconds);
   return (
-    <View accessible role="group" aria-label={description} style={styles.counter}>
+    <View
+      accessible
+      role="group"
+      aria-label={description}
+      style={[styles.counter, reps === null && styles.twoLineUnit]}
+    >
       <Pop trigger={reps ?? 0} peakScale={1.14}>
         <FittedNumber value={value} variant="counter" maxWidth={maxWidth - UNIT_WIDTH} />
       </Pop>
@@ -44,4 +49,5 @@ export function Counter({ reps, heldSeconds, maxWidth }: CounterProps): ReactNod
 
 const styles = StyleSheet.create({
   counter: { alignItems: 'baseline', flexDirection: 'row', gap: spacing.xxs },
+  twoLineUnit: { alignItems: 'center' },
 });

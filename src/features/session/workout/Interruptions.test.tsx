@@ -77,7 +77,7 @@ describe('after 60 s out of frame', () => {
 
     await performActivity('stepOut', 65);
 
-    expect(screen.getByText('Step back into view to carry on')).toBeVisible();
+    expect(screen.getByText('Step into view to resume')).toBeVisible();
     expect(screen.getByLabelText('Total time: 1 minute')).toBeVisible();
   });
 

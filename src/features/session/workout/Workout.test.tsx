@@ -21,7 +21,7 @@ test('shows the held time of a hold, and speaks it every 15 s', async () => {
 
   await performActivity('exercise', 31.5);
 
-  expect(screen.getByLabelText('Held for 31 seconds')).toBeVisible();
+  expect(screen.getByLabelText('This hold: 31 seconds')).toBeVisible();
   expect(listSpokenTexts()).toEqual(['15 seconds', '30 seconds']);
 });
 
@@ -32,7 +32,7 @@ test('starts a new hold after a rest, and keeps the effective time', async () =>
   await performActivity('standStill', 3);
   await performActivity('exercise', 5.3);
 
-  expect(screen.getByLabelText('Held for 5 seconds')).toBeVisible();
+  expect(screen.getByLabelText('This hold: 5 seconds')).toBeVisible();
   expect(screen.getByLabelText('Effective time: 15 seconds')).toBeVisible();
 });
 

@@ -19,8 +19,7 @@ function isGoalJustMet(status: SessionStatus, { requiredSeconds }: DailyGoal): b
 export function getBanner(status: SessionStatus, goal: DailyGoal | null): BannerProps | null {
   const { phase, prompt } = status;
   if (phase === 'paused' || phase === 'autoPaused') {
-    const message =
-      phase === 'paused' ? "Resume when you're ready" : 'Step back into view to carry on';
+    const message = phase === 'paused' ? "Resume when you're ready" : 'Step into view to resume';
     return { tone: 'neutral', icon: Pause, title: 'Paused', message };
   }
   if (prompt) return { tone: 'warning', icon: promptIcons[prompt.kind], title: prompt.text };
