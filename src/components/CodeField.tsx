@@ -38,7 +38,9 @@ export function CodeField({
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
 
   function handleChangeText(text: string): void {
-    const code = extractCode(text);
+    // A whole code that is pasted beside earlier digits replaces them.
+    const insertedCode = extractCode(text.replace(value, ''));
+    const code = insertedCode.length === CODE_LENGTH ? insertedCode : extractCode(text);
     if (code !== value) onChange(code);
   }
 
