@@ -10,6 +10,8 @@ const patternsByStyle = {
   fullWeekday: 'EEEE',
   /** "22 Jan" */
   short: 'd MMM',
+  /** "22 Jan 2027" */
+  shortWithYear: 'd MMM yyyy',
   /** "Friday 22 January" */
   withWeekday: 'EEEE d MMMM',
   /** "22 January 2027" */

@@ -62,7 +62,7 @@ export function CreateTeamScreen(): ReactNode {
         </>
       }
     >
-      <TeamFields form={form} minimumHint="What each of you aims for. You can change it later." />
+      <TeamFields form={form} minimumHint="Each member's goal. You can change it later." />
       <SectionHeader title="How teams work" />
       <FactList facts={facts} />
       <UnsavedChangesGuard

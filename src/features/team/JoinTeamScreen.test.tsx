@@ -28,6 +28,14 @@ describe('the preview', () => {
     expect(screen.getByText('3/5 members')).toBeVisible();
   });
 
+  test('uses a code that is pasted after a refused one', async () => {
+    await enterCode('999999');
+
+    await typeText('Invite code', '999999048 213');
+
+    expect(screen.getByText('Morning Crew')).toBeVisible();
+  });
+
   test('does not join', async () => {
     const { soloUser } = await enterCode(INVITE_CODE);
 

@@ -35,6 +35,8 @@ export function JoinTeamScreen(): ReactNode {
     if (hasErrorCode(form.requestError, 'alreadyInTeam')) {
       return <Button label="Open my team" onPress={dismissToTeamTab} />;
     }
+    if (isRefused)
+      return <Button label="Try again" variant="secondary" onPress={form.submitCode} />;
     return <Button label="Find team" isLoading={form.isPreviewLoading} onPress={form.submitCode} />;
   }
 

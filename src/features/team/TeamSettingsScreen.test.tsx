@@ -146,7 +146,7 @@ describe('transferring ownership', () => {
 
     await pressButton('Transfer ownership');
     await pressControl('radio', 'Jonas');
-    await pressButton('Make Jonas the owner');
+    await pressButton('Make owner');
 
     expect(screen.getByLabelText(/^Jonas, Owner/)).toBeVisible();
   });

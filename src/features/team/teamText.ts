@@ -31,7 +31,8 @@ export function formatGoalRate(goalRate: number): string {
   const target = next
     ? `${formatPercentage(next.minGoalRate)} for ${tierNames[next.tier]}`
     : 'Top tier';
-  return `${formatPercentage(goalRate)} of goals met · ${target}`;
+  // No-break spaces make a narrow screen wrap before `target`, not inside it.
+  return `${formatPercentage(goalRate)} of goals met · ${target.replaceAll(' ', '\u00A0')}`;
 }
 
 /** Returns how a member's date differs from the viewer's, or null if it does not. */

@@ -23,7 +23,7 @@ export function ManagedMemberRow({ member, onRemove }: ManagedMemberRowProps): R
   return (
     <ListRow
       title={member.isOwner ? 'You' : member.displayName}
-      subtitle={`Joined ${formatDate(joinedDate, 'withYear')}`}
+      subtitle={`Joined ${formatDate(joinedDate, 'shortWithYear')}`}
       leading={<Avatar name={member.displayName} color={member.avatarColor} size={38} />}
       trailing={
         member.isOwner ? (

@@ -68,7 +68,7 @@ export function createTransferConfirmation(team: TeamSummary, member: TeamMember
     sheetProps: {
       title: 'Who takes over?',
       message: `You stay in the team, but only ${member.displayName} will be able to change its settings or hand it back to you.`,
-      confirmLabel: `Make ${member.displayName} the owner`,
+      confirmLabel: 'Make owner',
       isDestructive: false,
     },
   };
