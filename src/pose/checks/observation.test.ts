@@ -1,5 +1,6 @@
 import type { Exercise } from '@rules/exercises';
 import {
+  createStill,
   DIM_ROOM,
   FACING_CAMERA,
   hideKeypoints,
@@ -10,6 +11,8 @@ import {
   standSideOn,
 } from '@test/poses/scenes';
 import { openSetup } from '@test/poses/SessionDriver';
+
+import { getExercisePose } from '@/components/figure/exercisePoses';
 
 const LEFT_LIMB_INDICES = [13, 15, 25, 27];
 const WRIST_INDICES = [15, 16];
@@ -53,6 +56,19 @@ test('refuses four of six required joints', () => {
   const scene = hideKeypoints(standSideOn(1000), [...KNEE_INDICES, ...ANKLE_INDICES]);
 
   expect(openSetup('pushUp').play(scene).status.bodyCheck).toBe('red');
+});
+
+test.each([
+  [45, 'green'],
+  [70, 'red'],
+])('judges a lying body that is turned by %i° as %s', (degrees, expectedLight) => {
+  const shoulderWidthRatio = 0.68 * Math.tan((degrees * Math.PI) / 180);
+  const scene = createStill(getExercisePose('plank', 1), 1000, {
+    shoulderWidthRatio,
+    pixelsPerCm: 2,
+  });
+
+  expect(openSetup('plank').play(scene).status.angleCheck).toBe(expectedLight);
 });
 
 test('accepts a brief twist of the shoulders', () => {

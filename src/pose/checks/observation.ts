@@ -2,7 +2,7 @@ import { type Body, getBody } from '../body';
 import type { ExerciseDefinition } from '../exercises/exerciseDefinition';
 import type { PoseFrame } from '../poseFrame';
 import { prompts } from '../prompts';
-import { findViewFailure, updateWidthRatio } from './cameraView';
+import { findViewFailure, updateViewEstimate, type ViewEstimate } from './cameraView';
 import { type Check, hasFailedFor, hasPassedFor, updateCheck } from './check';
 import { findFramingFailure } from './framing';
 
@@ -22,8 +22,8 @@ export interface Observation {
   checks: Record<'outOfFrame' | 'lowLight' | 'badAngle', Check>;
   /** The body to judge, or null unless all three checks pass. */
   body: Body | null;
-  /** The smoothed measure of the camera view, or null while the body is out of frame. */
-  widthRatio: number | null;
+  /** Null while the body is out of frame. */
+  view: ViewEstimate | null;
 }
 
 export function observeFrame(
@@ -38,12 +38,9 @@ export function observeFrame(
   const body = frame.keypoints && getBody(frame.keypoints, definition.measuredJoints);
   const framingFailure = body ? findFramingFailure(definition, frame, body) : prompts.nobody;
   const lightFailure = frame.meanLuma >= MIN_MEAN_LUMA ? null : prompts.tooDark;
-  const widthRatio =
-    body && !framingFailure
-      ? updateWidthRatio(previous?.widthRatio ?? null, body, elapsedMs)
-      : null;
-  const viewFailure =
-    widthRatio === null ? null : findViewFailure(definition.cameraView, widthRatio);
+  const view =
+    body && !framingFailure ? updateViewEstimate(previous?.view ?? null, body, elapsedMs) : null;
+  const viewFailure = view && findViewFailure(definition.cameraView, view.widthRatio);
   const angleFailure = frame.isDeviceUpright ? viewFailure : prompts.phoneNotUpright;
   const isPassing = !framingFailure && !lightFailure && !angleFailure;
   const isObserved = isPassing && previous?.body && elapsedMs <= MAX_OBSERVED_GAP_MS;
@@ -58,7 +55,7 @@ export function observeFrame(
       badAngle: updateCheck(previous?.checks.badAngle, angleFailure, elapsedMs),
     },
     body: isPassing ? body : null,
-    widthRatio,
+    view,
   };
 }
 

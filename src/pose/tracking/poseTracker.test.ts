@@ -25,7 +25,7 @@ function analyseFrame(tracker: PoseTracker, ...outputsByRun: ArrayBuffer[][]) {
 
 function createLockedTracker() {
   const tracker = createPoseTracker();
-  analyseFrame(tracker, person, pose);
+  analyseFrame(tracker, person, pose, pose);
   return tracker;
 }
 
@@ -45,14 +45,24 @@ test('skips the detector while a person is tracked', () => {
 });
 
 test('finds a lost person again within the same frame', () => {
-  expect(analyseFrame(createLockedTracker(), noPose, person, pose)).toMatchObject({
-    modelNames: ['landmarks', 'detector', 'landmarks'],
+  expect(analyseFrame(createLockedTracker(), noPose, person, pose, pose)).toMatchObject({
+    modelNames: ['landmarks', 'detector', 'landmarks', 'landmarks'],
     frame: { keypoints: expect.any(Array) },
   });
 });
 
 test('reports nobody when the landmark model rejects a detection', () => {
   expect(analyseFrame(createPoseTracker(), person, noPose).frame.keypoints).toBeNull();
+});
+
+test('estimates a newly detected pose a second time', () => {
+  const { modelNames } = analyseFrame(createPoseTracker(), person, pose, pose);
+
+  expect(modelNames).toEqual(['detector', 'landmarks', 'landmarks']);
+});
+
+test('does not detect again when the second estimate fails', () => {
+  expect(analyseFrame(createPoseTracker(), person, pose, noPose).frame.keypoints).toBeNull();
 });
 
 test('names the expected length when given RGBA pixels', () => {

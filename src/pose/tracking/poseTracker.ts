@@ -24,6 +24,8 @@ interface InferenceStep {
   modelName: PoseModelName;
   input: ArrayBuffer;
   inputRegion: Region;
+  /** The detector runs at most once for a frame. */
+  hasDetectorRun: boolean;
 }
 
 type TrackingStep = InferenceStep | { isDone: true; frame: PoseFrame };
@@ -63,11 +65,12 @@ function requestInference(
   image: SourceImage,
   modelName: PoseModelName,
   inputRegion: Region,
+  hasDetectorRun: boolean,
 ): TrackingStep {
   'worklet';
   const tensor = tracker.tensors[modelName];
   fillInputTensor(tensor, image, inputRegion);
-  return { isDone: false, modelName, input: tensor.values.buffer, inputRegion };
+  return { isDone: false, modelName, input: tensor.values.buffer, inputRegion, hasDetectorRun };
 }
 
 function completeFrame(image: SourceImage, keypoints: Keypoint[] | null): TrackingStep {
@@ -85,8 +88,8 @@ export function startTracking(tracker: PoseTracker, image: SourceImage): Trackin
   'worklet';
   assertPixelLayout(image);
   return tracker.bodyRegion === null
-    ? requestInference(tracker, image, 'detector', getFrameRegion(image))
-    : requestInference(tracker, image, 'landmarks', tracker.bodyRegion);
+    ? requestInference(tracker, image, 'detector', getFrameRegion(image), false)
+    : requestInference(tracker, image, 'landmarks', tracker.bodyRegion, false);
 }
 
 /** Consumes the model `outputs` of `step` and returns the next step. */
@@ -101,17 +104,19 @@ export function continueTracking(
     const detectedRegion = decodeDetection(outputs, step.inputRegion);
     return detectedRegion === null
       ? completeFrame(image, null)
-      : requestInference(tracker, image, 'landmarks', detectedRegion);
+      : requestInference(tracker, image, 'landmarks', detectedRegion, true);
   }
 
   const wasTracking = tracker.bodyRegion !== null;
   const pose = decodeLandmarks(outputs, step.inputRegion);
+  tracker.bodyRegion = pose === null ? null : pose.bodyRegion;
   if (pose === null) {
-    tracker.bodyRegion = null;
-    return wasTracking ? startTracking(tracker, image) : completeFrame(image, null);
+    return step.hasDetectorRun ? completeFrame(image, null) : startTracking(tracker, image);
   }
-  tracker.bodyRegion = pose.bodyRegion;
-  return completeFrame(image, pose.keypoints);
+  // The detector's region is rough, so a new pose is estimated again from its own region.
+  return wasTracking
+    ? completeFrame(image, pose.keypoints)
+    : requestInference(tracker, image, 'landmarks', pose.bodyRegion, true);
 }
 
 /** Analyses `image` with a synchronous `runModel`, which returns the model's outputs in order. */

@@ -14,11 +14,11 @@ export interface SourceImage extends ImageSize {
 
 export const CHANNEL_COUNT = 3;
 
-/** Keypoints from a 640 px source are no more accurate, because the model's input is 256 px. */
-const SOURCE_LONG_SIDE_PIXELS = 384;
+/** At 3.5 m this leaves about one source pixel for each pixel of the landmark model's input. */
+const SOURCE_LONG_SIDE_PIXELS = 512;
 
-/** A prime, so that the samples do not line up in columns. It leaves about 850 samples. */
-const LUMA_SAMPLE_STRIDE_PIXELS = 97;
+/** A prime, so that the samples do not line up in columns. It leaves about 900 samples. */
+const LUMA_SAMPLE_STRIDE_PIXELS = 211;
 
 /** Returns the size to scale a camera frame to. It keeps the aspect ratio. */
 export function getSourceSize(frameWidthPixels: number, frameHeightPixels: number): ImageSize {
