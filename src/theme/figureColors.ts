@@ -18,7 +18,7 @@ const darkFigureColors = {
 
 export type FigureColors = Readonly<typeof darkFigureColors>;
 
-export const figureColors: Readonly<Record<ColorScheme, FigureColors>> = {
+const figureColors: Readonly<Record<ColorScheme, FigureColors>> = {
   dark: darkFigureColors,
   light: {
     skin: '#66BCAB',
