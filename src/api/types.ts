@@ -13,7 +13,6 @@ export type ProblemCode = Schemas['ProblemCode'];
 export type Profile = Schemas['Profile'];
 export type ProfileUpdate = Schemas['ProfileUpdate'];
 export type Progress = Schemas['Progress'];
-export type PromptCounts = Schemas['PromptCounts'];
 export type Session = Schemas['Session'];
 export type SignInResult = Schemas['SignInResult'];
 export type Team = Schemas['Team'];

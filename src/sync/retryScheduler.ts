@@ -4,7 +4,7 @@ const FIRST_RETRY_DELAY_MS = 2_000;
 // Reconnecting and returning to the foreground retry at once, so this only bounds a server outage.
 const MAX_RETRY_DELAY_MS = 300_000;
 
-export interface RetryScheduler {
+interface RetryScheduler {
   /** Runs the task, after the current run if there is one. Never rejects. */
   run(): Promise<void>;
   stop(): void;

@@ -5,7 +5,7 @@ import { v7 as createUuidV7 } from 'uuid';
 import type { NewSession } from '@/api/types';
 import type { Clock } from '@/services/services';
 
-export type SessionIdentity = Pick<NewSession, 'id' | 'startedAt' | 'localDate'>;
+type SessionIdentity = Pick<NewSession, 'id' | 'startedAt' | 'localDate'>;
 
 const UUID_BYTE_COUNT = 16;
 

@@ -12,7 +12,7 @@ import { getVisibleData, type QueryResult } from './queryResult';
 import { useSync, useToday } from './SyncContext';
 import { useUnsentSessions } from './useLocalSessions';
 
-export interface SessionOutcome extends Omit<Earnings, 'progress'> {
+interface SessionOutcome extends Omit<Earnings, 'progress'> {
   /** The session's day, with the session counted. */
   dailyRecord: DailyProgress;
   currentStreak: number;

@@ -2,6 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isConnectionError } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
@@ -15,6 +16,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { StatusMessage } from '@/components/StatusMessage';
 import type { QueryResult } from '@/sync/queryResult';
 import { useIsOnline } from '@/sync/useIsOnline';
+import { spacing } from '@/theme';
 
 interface QueryFallbackProps {
   query: Pick<QueryResult<unknown>, 'error' | 'refetch'>;
@@ -55,7 +57,7 @@ export function QueryFallback({
   const retryButton = <Button label="Retry" variant="secondary" onPress={() => query.refetch()} />;
   if (isCompact) {
     return (
-      <Card>
+      <Card style={styles.card}>
         <ListRow
           leading={<IconTile icon={failure.icon} />}
           title={failure.title}
@@ -75,3 +77,8 @@ export function QueryFallback({
     </StatusMessage>
   );
 }
+
+const styles = StyleSheet.create({
+  // ListRow brings vertical padding of its own.
+  card: { gap: spacing.xs, paddingTop: spacing.xs },
+});

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@/services/services';
 
 /** One user's part of the device's storage. Changes reach the disk in the order of the calls. */
-export interface UserStorage extends KeyValueStorage {
+interface UserStorage extends KeyValueStorage {
   /** Refuses all later changes, and removes the keys for which `shouldRemove` is true. */
   close(shouldRemove: (key: string) => boolean): Promise<void>;
 }
