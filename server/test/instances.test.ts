@@ -9,7 +9,8 @@ import { countOutcomes, runConcurrently } from './support/testServer';
 import { buildSession, createClient, createTestUser } from './support/testUser';
 
 // These tests run the production build as separate processes.
-const { database, databaseUrl, queryRows } = await setUpTestDatabase();
+const { database, databaseUrl, queryRows, acquireLock, waitForBlockedQueries } =
+  await setUpTestDatabase();
 const smtpSink = await startSmtpSink();
 afterAll(smtpSink.close);
 
@@ -148,26 +149,28 @@ describe('an instance', () => {
     await expect.poll(async () => (await api.get('/health')).status).toBe(200);
   });
 
+  test('answers 503 when its database stops replying', async () => {
+    const proxy = await startDatabaseProxy(databaseUrl);
+    const user = await createTestUser(database, (await startInstance(proxy.url)).url);
+    await user.getProfile();
+
+    proxy.stallConnections();
+
+    expect((await user.api.get('/v1/me')).body.code).toBe('databaseUnavailable');
+  });
+
   test('answers a request under way before it exits on SIGTERM', async () => {
     const instance = await startInstance();
     const user = await createTestUser(database, instance.url);
-    const lockHolder = await database.$client.connect();
-    onTestFinished(() => lockHolder.release(true));
-    await lockHolder.query(`begin; select from users where id = '${user.id}' for update`);
+    const releaseLock = await acquireLock(`select from users where id = '${user.id}' for update`);
     const progress = user.saveSession(5);
-    await expect
-      .poll(() =>
-        queryRows(
-          "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-        ),
-      )
-      .toHaveLength(1);
+    await waitForBlockedQueries(1);
 
     const exitCode = instance.stop('SIGTERM');
     await expect
       .poll(() => instance.api.get('/health').then(String, String))
       .toContain('ECONNREFUSED');
-    await lockHolder.query('commit');
+    await releaseLock();
 
     expect((await progress).totalPoints).toBe(10);
     expect(await exitCode).toBe(0);

@@ -33,6 +33,22 @@ test('a team whose members all leave at once is deleted', async () => {
   expect(await server.queryRows('table teams')).toEqual([]);
 });
 
+test('a session that commits during the removal of its user leaves the team too', async () => {
+  const { owner, inviteCode, path } = await server.createTeam();
+  const member = await server.createUser({ team: { inviteCode }, dailyMinutes: [5, 5, 0] });
+  // The third day reaches a milestone, so this lock suspends the save at its last write.
+  const releaseLock = await server.acquireLock('lock table milestones');
+  const save = member.saveSession(5);
+  await server.waitForBlockedQueries(1);
+
+  const removal = Promise.resolve(owner.api.delete(`${path}/members/${member.id}`).expect(204));
+  await server.waitForBlockedQueries(2);
+  await releaseLock();
+  await Promise.all([save, removal]);
+
+  expect((await owner.getTeam()).trend[6].memberMinutes).toBe(0);
+});
+
 const actions = {
   join: ({ user, team }) => user.joinTeam(team.inviteCode),
   leave: ({ user, team }) => user.leaveTeam(team.id),

@@ -36,5 +36,11 @@ export async function startDatabaseProxy(databaseUrl: string) {
 
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
-  return { url: proxyUrl.href, cutConnections, acceptConnections: () => (isCut = false) };
+  return {
+    url: proxyUrl.href,
+    cutConnections,
+    acceptConnections: () => (isCut = false),
+    /** Keeps the open connections, but forwards nothing more on them. */
+    stallConnections: () => sockets.forEach((socket) => socket.unpipe()),
+  };
 }

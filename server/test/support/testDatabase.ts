@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { afterAll } from 'vitest';
+import { afterAll, expect, onTestFinished } from 'vitest';
 
 import { dropDatabase, prepareDatabase } from '../../dev/databases';
 import { createDatabase } from '../../src/db/database';
@@ -31,5 +31,19 @@ export async function setUpTestDatabase() {
     return JSON.stringify(rows);
   }
 
-  return { database, databaseUrl, queryRows, dumpTables };
+  /** Runs `statement` in a transaction, whose locks last until the returned function is called. */
+  async function acquireLock(statement: string) {
+    const client = await database.$client.connect();
+    onTestFinished(() => client.release(true));
+    await client.query(`begin; ${statement}`);
+    return () => client.query('rollback');
+  }
+
+  function waitForBlockedQueries(count: number) {
+    const selectBlocked = `select from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`;
+    return expect.poll(() => queryRows(selectBlocked)).toHaveLength(count);
+  }
+
+  return { database, databaseUrl, queryRows, dumpTables, acquireLock, waitForBlockedQueries };
 }
