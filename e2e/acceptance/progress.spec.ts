@@ -93,6 +93,22 @@ test('check 9: Calendar marks a session saved in airplane mode', async ({ phone,
   await expect(phone.getButton(/^Today, .*, checked in/)).toBeVisible();
 });
 
+test('Points History scrolls to its oldest entry, with few rows mounted', async ({
+  phone,
+  createUser,
+}) => {
+  const user = await createUser({ dailyMinutes: listStreakMinutes(90) });
+  await phone.launch(user, `/points/${user.userId}`);
+  const list = phone.screen.getByTestId('points-list');
+
+  await expect(async () => {
+    await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
+    expect(await getRows(phone, /, Total 10$/).count()).toBe(1);
+  }).toPass({ intervals: [100] });
+
+  await expect.poll(() => getRows(phone, /^Check-in/).count()).toBeLessThan(45);
+});
+
 // Jest cannot change the zone of `Date`, on which the calendar library relies.
 test.describe('west of UTC', () => {
   const timeZone = 'America/Los_Angeles';

@@ -57,7 +57,7 @@ test('Home offline, with a pending and a failed session', async ({
   await captureState('home-offline');
 
   await saveWorkout(phone, 2);
-  await phone.scrollToCenter(phone.getText('1 workout saved and waiting to send'));
+  await phone.scrollToCenter(phone.getText('1 workout saved, waiting to send'));
   await captureState('home-pending-session');
 
   await refuseSessions(phone);

@@ -34,7 +34,7 @@ test("a teammate's year, until they leave", async ({
   await captureState('progress-teammate');
 
   await phone.pressButton('See all points');
-  await expect(phone.getText('points in total')).toBeVisible();
+  await expect(phone.getText(/^points earned by/)).toBeVisible();
   await captureState('points-year');
 
   await phone.setControl('App in background', true);

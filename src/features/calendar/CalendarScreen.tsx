@@ -17,6 +17,7 @@ import type { LocalDate } from '@rules/localDate';
 
 import { DaySessions } from './DaySessions';
 import { MonthCard } from './MonthCard';
+import { MonthFigures } from './MonthFigures';
 
 export function CalendarScreen(): ReactNode {
   const { haptics } = useServices();
@@ -26,6 +27,7 @@ export function CalendarScreen(): ReactNode {
   const [otherDate, setOtherDate] = useState<LocalDate | null>(null);
   const selectedDate = otherDate ?? today;
   const month = useMonth(getMonth(selectedDate));
+  const hasLoadFailed = !month.data && month.error !== null;
 
   function selectDate(date: LocalDate): void {
     haptics.play('selection');
@@ -48,9 +50,11 @@ export function CalendarScreen(): ReactNode {
     >
       <MonthCard
         selectedDate={selectedDate}
-        dailyRecords={month.data?.dailyRecords}
+        dailyRecords={month.data?.dailyRecords ?? []}
         onSelect={selectDate}
-      />
+      >
+        {!hasLoadFailed && <MonthFigures dailyRecords={month.data?.dailyRecords} />}
+      </MonthCard>
       {month.data ? (
         <>
           <DaySessions

@@ -1,18 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
-import { StatRow } from '@/components/StatRow';
 import { Text } from '@/components/Text';
-import { sumMinutes } from '@/features/progress/dailyRecords';
 import { formatDate } from '@/format/dates';
-import { formatNumber } from '@/format/numbers';
 import { getMonth, getMonthRange } from '@/sync/merge/month';
-import { layout, spacing, useStyles, type Palette } from '@/theme';
+import { layout, spacing } from '@/theme';
 import type { DailyProgress } from '@rules/days';
 import type { LocalDate } from '@rules/localDate';
 
@@ -21,33 +18,22 @@ import { getAdjacentMonth, type MonthStep } from './months';
 import { MonthSwipeArea } from './MonthSwipeArea';
 import { useCalendarRange } from './useCalendarRange';
 
-const CARD_PADDING = spacing.xs;
+const GRID_MARGIN = spacing.xs;
 
 interface MonthCardProps {
   selectedDate: LocalDate;
-  /** Undefined until the month has loaded. */
-  dailyRecords: readonly DailyProgress[] | undefined;
+  dailyRecords: readonly DailyProgress[];
   onSelect: (date: LocalDate) => void;
+  /** Shown below the days. */
+  children: ReactNode;
 }
 
-function MonthFigures({ dailyRecords }: Pick<MonthCardProps, 'dailyRecords'>): ReactNode {
-  const figures = [
-    { label: 'Check-ins', count: dailyRecords?.length },
-    { label: 'Goal days', count: dailyRecords?.filter(({ goalMet }) => goalMet).length },
-    { label: 'Minutes', count: dailyRecords && sumMinutes(dailyRecords) },
-  ];
-  return (
-    <StatRow
-      stats={figures.map(({ label, count }) => ({
-        label,
-        value: count === undefined ? '–' : formatNumber(count),
-      }))}
-    />
-  );
-}
-
-export function MonthCard({ selectedDate, dailyRecords, onSelect }: MonthCardProps): ReactNode {
-  const styles = useStyles(createStyles);
+export function MonthCard({
+  selectedDate,
+  dailyRecords,
+  onSelect,
+  children,
+}: MonthCardProps): ReactNode {
   const range = useCalendarRange();
   const screenWidth = Math.min(useSafeAreaFrame().width, layout.maxContentWidth);
   const month = getMonth(selectedDate);
@@ -59,6 +45,7 @@ export function MonthCard({ selectedDate, dailyRecords, onSelect }: MonthCardPro
   function selectAdjacentMonth(step: MonthStep): void {
     const { endDate } = getMonthRange(getAdjacentMonth(month, step));
     onSelect(endDate < range.lastDate ? endDate : range.lastDate);
+    AccessibilityInfo.announceForAccessibility(formatDate(endDate, 'month'));
   }
 
   return (
@@ -71,7 +58,7 @@ export function MonthCard({ selectedDate, dailyRecords, onSelect }: MonthCardPro
           isDisabled={!canStep(-1)}
           onPress={() => selectAdjacentMonth(-1)}
         />
-        <Text role="heading" aria-live="polite" variant="cardTitle" isCentered style={styles.title}>
+        <Text role="heading" variant="cardTitle" isCentered style={styles.title}>
           {formatDate(selectedDate, 'month')}
         </Text>
         <IconButton
@@ -86,28 +73,18 @@ export function MonthCard({ selectedDate, dailyRecords, onSelect }: MonthCardPro
         <MonthGrid
           selectedDate={selectedDate}
           range={range}
-          dailyRecords={dailyRecords ?? []}
-          width={screenWidth - 2 * (layout.gutter + CARD_PADDING)}
+          dailyRecords={dailyRecords}
+          width={screenWidth - 2 * (layout.gutter + GRID_MARGIN)}
           onSelect={onSelect}
         />
       </MonthSwipeArea>
-      <View style={styles.figures}>
-        <MonthFigures dailyRecords={dailyRecords} />
-      </View>
+      {children}
     </Card>
   );
 }
 
-const createStyles = (palette: Palette) =>
-  StyleSheet.create({
-    card: { gap: 0, paddingHorizontal: CARD_PADDING, paddingTop: spacing.xxs },
-    header: { alignItems: 'center', flexDirection: 'row' },
-    title: { flex: 1 },
-    figures: {
-      borderTopColor: palette.border,
-      borderTopWidth: 1,
-      marginHorizontal: spacing.xs,
-      marginTop: spacing.xs,
-      paddingTop: spacing.sm,
-    },
-  });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: spacing.xs, paddingHorizontal: 0, paddingTop: spacing.xxs },
+  header: { alignItems: 'center', flexDirection: 'row', marginHorizontal: GRID_MARGIN },
+  title: { flex: 1 },
+});

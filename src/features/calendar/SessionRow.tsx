@@ -3,22 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 import { exerciseGuides } from '@/features/exercises/exerciseGuides';
-import { PendingPill } from '@/features/progress/PendingPill';
+import { RowValue } from '@/features/progress/RowValue';
 import { formatSpokenDuration } from '@/features/session/formatSpokenDuration';
 import { formatTimeOfDay } from '@/format/dates';
 import { formatCount, formatDuration } from '@/format/numbers';
-import { useServices } from '@/services/ServicesContext';
 import type { LocalSession } from '@/sync/localSession';
 import { radii, useStyles, type Palette } from '@/theme';
 
+import { useTimeZone } from './useTimeZone';
+
 export function SessionRow({ session }: { session: LocalSession }): ReactNode {
   const styles = useStyles(createStyles);
-  const { clock } = useServices();
+  const timeZone = useTimeZone();
   const { effectiveSeconds, exercise, reps, startedAt, syncState } = session;
   const { name } = exerciseGuides[exercise];
-  const startTime = formatTimeOfDay(Date.parse(startedAt), clock.getTimeZone());
+  const startTime = formatTimeOfDay(Date.parse(startedAt), timeZone);
   const result = reps === null ? 'held' : formatCount(reps, 'rep');
   const isPending = syncState === 'pending';
   const label = `${name} at ${startTime}, ${result}, ${formatSpokenDuration(effectiveSeconds)}`;
@@ -32,14 +32,7 @@ export function SessionRow({ session }: { session: LocalSession }): ReactNode {
             <ExerciseFigure exercise={exercise} size={40} />
           </View>
         }
-        trailing={
-          <>
-            {isPending && <PendingPill />}
-            <Text variant="button" isTabular>
-              {formatDuration(effectiveSeconds)}
-            </Text>
-          </>
-        }
+        trailing={<RowValue value={formatDuration(effectiveSeconds)} isPending={isPending} />}
       />
     </View>
   );

@@ -1,9 +1,10 @@
-import { useServices } from '@/services/ServicesContext';
 import { useToday } from '@/sync/SyncContext';
 import { useUnsentSessions } from '@/sync/useLocalSessions';
 import { useProfile } from '@/sync/useProfile';
 import { useOwnProgress } from '@/sync/useProgress';
 import { getLocalDate, type LocalDate } from '@rules/localDate';
+
+import { useTimeZone } from './useTimeZone';
 
 export interface CalendarRange {
   firstDate: LocalDate;
@@ -15,12 +16,12 @@ export interface CalendarRange {
  * zone a session can lie a day outside of those, so the range also includes each recent session.
  */
 export function useCalendarRange(): CalendarRange {
-  const { clock } = useServices();
+  const timeZone = useTimeZone();
   const today = useToday();
   const createdAt = useProfile().data?.createdAt;
   const dailyRecords = useOwnProgress().data?.dailyRecords ?? [];
   const unsentSessions = useUnsentSessions();
-  const creationDate = createdAt ? getLocalDate(Date.parse(createdAt), clock.getTimeZone()) : today;
+  const creationDate = createdAt ? getLocalDate(Date.parse(createdAt), timeZone) : today;
   const sessionDates = [...dailyRecords, ...unsentSessions].map(({ localDate }) => localDate);
   const dates = [creationDate, today, ...sessionDates].sort();
   return { firstDate: dates[0], lastDate: dates[dates.length - 1] };

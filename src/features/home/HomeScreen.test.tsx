@@ -79,7 +79,7 @@ describe('streak and tier', () => {
 
     expect(getButton(/^Streak: 0 days. Best streak 9./)).toBeVisible();
     expect(getButton(/^Tier: Bronze/)).toBeVisible();
-    expect(screen.getByText('Welcome back. A new streak starts today')).toBeVisible();
+    expect(screen.getByText('A new streak starts today')).toBeVisible();
   });
 });
 
@@ -93,7 +93,7 @@ describe('a new day', () => {
     await resumeAppAt('2027-01-23T07:00:00+01:00');
 
     expect(getRing()).toHaveAccessibleName('0 of 15 minutes today');
-    expect(screen.getByText('Train today to keep your 4-day streak')).toBeVisible();
+    expect(screen.getByText('Keep your 4-day streak going')).toBeVisible();
   });
 
   test('starts at midnight while Home stays open', async () => {
@@ -126,7 +126,7 @@ describe('unsent sessions', () => {
     await launchApp();
 
     expect(getRing()).toHaveAccessibleName('5 of 15 minutes today');
-    expect(screen.getByText('1 workout saved and waiting to send')).toBeVisible();
+    expect(screen.getByText('1 workout saved, waiting to send')).toBeVisible();
   });
 
   test('shows a failed session without counting it', async () => {

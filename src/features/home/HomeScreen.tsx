@@ -42,7 +42,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={refreshAll}
     >
       <GoalCard progress={progress.data} />
-      <SyncStatus />
+      <SyncStatus hasFigures={progress.data !== undefined} />
       {progress.data ? (
         <>
           <ProgressCards progress={progress.data} />

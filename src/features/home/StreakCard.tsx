@@ -62,7 +62,7 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     week: { flexDirection: 'row', justifyContent: 'space-between' },
     day: { alignItems: 'center', gap: spacing.xxs },
-    dot: { borderRadius: radii.pill, height: 14, width: 14 },
+    dot: { borderRadius: radii.pill, height: 13, width: 13 },
     goalMet: { backgroundColor: palette.success },
     trained: { borderColor: palette.accent, borderWidth: 3 },
     notYet: { backgroundColor: palette.outline, transform: [{ scale: 0.36 }] },

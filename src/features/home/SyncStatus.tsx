@@ -8,8 +8,13 @@ import { formatCount } from '@/format/numbers';
 import { useIsOnline } from '@/sync/useIsOnline';
 import { useUnsentSessions } from '@/sync/useLocalSessions';
 
+interface SyncStatusProps {
+  /** Without figures, the message in their place already says that the phone is offline. */
+  hasFigures: boolean;
+}
+
 /** Shows what has not reached the server, or that the phone is offline. */
-export function SyncStatus(): ReactNode {
+export function SyncStatus({ hasFigures }: SyncStatusProps): ReactNode {
   const isOnline = useIsOnline();
   const sessions = useUnsentSessions();
   const failedSessions = sessions.filter(({ syncState }) => syncState === 'failed');
@@ -19,10 +24,10 @@ export function SyncStatus(): ReactNode {
       {pendingCount > 0 && (
         <Notice
           icon={isOnline ? CloudUpload : CloudOff}
-          message={`${formatCount(pendingCount, 'workout')} saved and waiting to send`}
+          message={`${formatCount(pendingCount, 'workout')} saved, waiting to send`}
         />
       )}
-      {pendingCount === 0 && !isOnline && (
+      {pendingCount === 0 && !isOnline && hasFigures && (
         <Notice icon={CloudOff} message="You're offline. Workouts still count." />
       )}
       {failedSessions.map((session) => (

@@ -46,7 +46,7 @@ export function TierCard({ progress, onPress }: TierCardProps): ReactNode {
         <View style={styles.track}>
           <View style={[styles.fill, { width: `${nextTier.fraction * 100}%` }]} />
         </View>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" style={styles.caption}>
           {nextTier.text}
         </Text>
       </View>
@@ -63,8 +63,10 @@ const createStyles = (palette: Palette) =>
       flexDirection: 'row',
       height: 8,
       // With its margins, as high as the streak card's dots.
-      marginVertical: 3,
+      marginVertical: 2.5,
       overflow: 'hidden',
     },
+    // Reaches into the card's padding, so that "39 days to Platinum" is one line at 320 points.
+    caption: { marginRight: -spacing.xs },
     fill: { backgroundColor: palette.accent, borderRadius: radii.pill },
   });

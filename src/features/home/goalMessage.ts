@@ -12,7 +12,7 @@ export function getGoalMessage(progress: Progress): string {
     const remainingMinutes = todayMinMinutes - toWholeMinutes(todayEffectiveSeconds);
     return `${formatCount(remainingMinutes, 'more minute')} for +${pointsByReason.goalDay} points`;
   }
-  if (currentStreak > 0) return `Train today to keep your ${currentStreak}-day streak`;
-  if (bestStreak > 0) return 'Welcome back. A new streak starts today';
+  if (currentStreak > 0) return `Keep your ${currentStreak}-day streak going`;
+  if (bestStreak > 0) return 'A new streak starts today';
   return `Just ${MIN_EFFECTIVE_SECONDS} seconds starts your streak`;
 }

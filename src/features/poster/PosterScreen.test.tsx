@@ -101,6 +101,20 @@ describe('sharing', () => {
     expect(widestGap).toBeLessThan(2 * posterLayout.footerColumnGap);
   });
 
+  test.each(['李雷', 'مريم', '🏋️‍♀️ <Sam> "S"'])(
+    'shares a poster for the name %s',
+    async (displayName) => {
+      const { sharing } = await openPoster({ displayName });
+
+      await pressShare();
+
+      expect(sharing.shareImage).toHaveBeenCalledWith(
+        expect.any(Uint8Array),
+        'tallyfive-7-days.png',
+      );
+    },
+  );
+
   test('records both milestones of the poster as shared', async () => {
     const { user } = await openPoster();
 
@@ -126,7 +140,7 @@ describe('sharing', () => {
 
     await pressShare();
 
-    expect(screen.getByRole('alert')).toHaveTextContent("Couldn't share your poster. Try again.");
+    expect(screen.getByRole('alert')).toHaveTextContent("Couldn't share it. Try again.");
     expect(user.milestones.some(({ posterShared }) => posterShared)).toBe(false);
   });
 

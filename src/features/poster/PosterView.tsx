@@ -62,7 +62,7 @@ export function PosterView({ poster, displayName }: PosterViewProps): ReactNode 
     if (!pictures) return;
     setHasSharingFailed(false);
     // Encoding blocks the JavaScript thread, so the button's spinner gets a frame first.
-    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestAnimationFrame(resolve));
     try {
       await sharing.shareImage(
         encodePosterPng(pictures),
@@ -80,9 +80,7 @@ export function PosterView({ poster, displayName }: PosterViewProps): ReactNode 
       header={<Header title={poster.localDate === today ? 'New milestone' : 'Milestone'} />}
       footer={
         <>
-          {hasSharingFailed && (
-            <Notice tone="error" message="Couldn't share your poster. Try again." />
-          )}
+          {hasSharingFailed && <Notice tone="error" message="Couldn't share it. Try again." />}
           <Button label="Share" icon={Share} isLoading={!pictures} onPress={sharePoster} />
           <Button label="Close" variant="secondary" onPress={navigateBack} />
         </>

@@ -43,12 +43,15 @@ export function PointsHistoryScreen(): ReactNode {
   const displayName = useProgress(userId).data?.displayName;
   if (hasErrorCode(points.error, 'notFound')) return <FormerTeammateScreen title={TITLE} />;
 
-  const title = isOwn || displayName === undefined ? TITLE : `${displayName}'s points`;
-  const header = <Header title={title} onBack={navigateBack} />;
+  const header = <Header title={TITLE} onBack={navigateBack} />;
   if (points.data && points.data.entries.length > 0) {
     return (
       <Screen header={header} isScrollable={false}>
-        <PointsList query={points} {...points.data} />
+        <PointsList
+          query={points}
+          teammateName={isOwn ? undefined : displayName}
+          {...points.data}
+        />
       </Screen>
     );
   }

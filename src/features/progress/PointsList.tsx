@@ -11,7 +11,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { formatRelativeDate } from '@/format/dates';
-import { formatCount, formatNumber } from '@/format/numbers';
+import { formatNumber } from '@/format/numbers';
 import type { LedgerEntry } from '@/sync/merge/points';
 import { useToday } from '@/sync/SyncContext';
 import type { PointsResult } from '@/sync/usePoints';
@@ -21,15 +21,28 @@ import { groupBy } from './groupBy';
 import { PointsRow } from './PointsRow';
 import { StaleDataNotice } from './StaleDataNotice';
 
-function TotalCard({ totalPoints }: { totalPoints: number }): ReactNode {
+interface TotalCardProps {
+  totalPoints: number;
+  /** Undefined for the user's own points. */
+  teammateName: string | undefined;
+}
+
+interface PointsListProps extends TotalCardProps {
+  query: PointsResult;
+  entries: readonly LedgerEntry[];
+}
+
+function TotalCard({ totalPoints, teammateName }: TotalCardProps): ReactNode {
+  const total = formatNumber(totalPoints);
+  const caption = teammateName ? `points earned by ${teammateName}` : 'points in total';
   return (
     <Card variant="hero" style={styles.totalCard}>
-      <View accessible role="group" aria-label={`${formatCount(totalPoints, 'point')} in total`}>
+      <View accessible role="group" aria-label={`${total} ${caption}`} style={styles.total}>
         <Text variant="hero" isTabular>
-          {formatNumber(totalPoints)}
+          {total}
         </Text>
         <Text variant="callout" color="textSecondary">
-          points in total
+          {caption}
         </Text>
       </View>
       <Icon source={Star} size={40} color="accent" strokeWidth={1.8} />
@@ -66,13 +79,7 @@ function NextPageStatus({ query }: { query: PointsResult }): ReactNode {
   );
 }
 
-interface PointsListProps {
-  query: PointsResult;
-  entries: readonly LedgerEntry[];
-  totalPoints: number;
-}
-
-export function PointsList({ query, entries, totalPoints }: PointsListProps): ReactNode {
+export function PointsList({ query, entries, ...totalCardProps }: PointsListProps): ReactNode {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
   return (
@@ -86,11 +93,12 @@ export function PointsList({ query, entries, totalPoints }: PointsListProps): Re
       ListHeaderComponent={
         <View style={styles.section}>
           {!query.isFetchNextPageError && <StaleDataNotice query={query} />}
-          <TotalCard totalPoints={totalPoints} />
+          <TotalCard {...totalCardProps} />
         </View>
       }
       ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={() => query.fetchNextPage()}
+      // Each change of the footer's height reaches the end again, so a failed page would loop.
+      onEndReached={() => !query.error && query.fetchNextPage()}
       initialNumToRender={5}
       windowSize={7}
       refreshControl={refreshControl}
@@ -102,5 +110,6 @@ export function PointsList({ query, entries, totalPoints }: PointsListProps): Re
 const styles = StyleSheet.create({
   content: { paddingHorizontal: layout.gutter },
   section: { gap: layout.cardGap, paddingBottom: layout.cardGap },
+  total: { flex: 1 },
   totalCard: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
 });

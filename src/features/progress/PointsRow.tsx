@@ -7,12 +7,11 @@ import { View } from 'react-native';
 import type { IconSource } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 import type { LedgerEntry } from '@/sync/merge/points';
 import type { ColorName } from '@/theme';
 import type { PointsReason } from '@rules/points';
 
-import { PendingPill } from './PendingPill';
+import { RowValue } from './RowValue';
 
 const appearanceByReason = {
   checkIn: { title: 'Check-in', icon: Check, color: 'accent' },
@@ -39,12 +38,7 @@ export function PointsRow({ entry, subtitle }: PointsRowProps): ReactNode {
         subtitle={subtitle}
         leading={<IconTile icon={icon} color={color} />}
         trailing={
-          <>
-            {entry.isPending && <PendingPill />}
-            <Text variant="button" color="success" isTabular>
-              +{entry.amount}
-            </Text>
-          </>
+          <RowValue value={`+${entry.amount}`} color="success" isPending={entry.isPending} />
         }
       />
     </View>

@@ -10,6 +10,7 @@ import { formatDate, formatRelativeDate } from '@/format/dates';
 import { formatCount, formatNumber } from '@/format/numbers';
 import { useToday } from '@/sync/SyncContext';
 import { spacing } from '@/theme';
+import { toWholeMinutes } from '@rules/days';
 import { PROGRESS_WINDOW_DAYS } from '@rules/progress';
 
 import { listRecentDays, sumMinutes, type RecentDay } from './dailyRecords';
@@ -18,7 +19,7 @@ function createBar({ localDate, status, effectiveSeconds }: RecentDay): Bar {
   return {
     key: localDate,
     value: effectiveSeconds,
-    color: status === 'goalMet' ? 'success' : 'accent',
+    color: status === 'goalMet' ? 'success' : 'accentDimmed',
   };
 }
 
@@ -26,6 +27,7 @@ export function RecentMinutesSection({ progress }: { progress: Progress }): Reac
   const today = useToday();
   const days = listRecentDays(progress, PROGRESS_WINDOW_DAYS);
   const totalMinutes = sumMinutes(days);
+  const todayMinutes = toWholeMinutes(progress.todayEffectiveSeconds);
   const goalDayCount = days.filter(({ status }) => status === 'goalMet').length;
   const goalDays = formatCount(goalDayCount, 'goal day');
   const title = `Last ${PROGRESS_WINDOW_DAYS} days`;
@@ -58,7 +60,7 @@ export function RecentMinutesSection({ progress }: { progress: Progress }): Reac
             {formatDate(days[0].localDate, 'short')}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {formatRelativeDate(progress.localDate, today)}
+            {`${formatRelativeDate(progress.localDate, today)} · ${todayMinutes} min`}
           </Text>
         </View>
       </Card>

@@ -22,7 +22,7 @@ export function TierBadgeRow({ currentTier }: { currentTier: Tier }): ReactNode 
         return (
           <View key={tier} style={styles.tier}>
             <View style={index > currentIndex && styles.unreached}>
-              <TierBadge tier={tier} size={isCurrent ? 68 : 42} />
+              <TierBadge tier={tier} size={isCurrent ? 64 : 38} />
             </View>
             <Text
               variant={isCurrent ? 'captionStrong' : 'caption'}
@@ -39,7 +39,12 @@ export function TierBadgeRow({ currentTier }: { currentTier: Tier }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'space-around',
+    marginHorizontal: -spacing.xs,
+  },
   tier: { alignItems: 'center', gap: spacing.xxs },
   unreached: { opacity: 0.35 },
 });

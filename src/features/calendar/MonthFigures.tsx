@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StatRow } from '@/components/StatRow';
+import { sumMinutes } from '@/features/progress/dailyRecords';
+import { formatNumber } from '@/format/numbers';
+import { spacing, useStyles, type Palette } from '@/theme';
+import type { DailyProgress } from '@rules/days';
+
+interface MonthFiguresProps {
+  /** Undefined while the month is loading. */
+  dailyRecords: readonly DailyProgress[] | undefined;
+}
+
+function formatFigure(count: number | undefined): string {
+  return count === undefined ? '–' : formatNumber(count);
+}
+
+export function MonthFigures({ dailyRecords }: MonthFiguresProps): ReactNode {
+  const styles = useStyles(createStyles);
+  const goalDays = dailyRecords?.filter(({ goalMet }) => goalMet);
+  return (
+    <View style={styles.figures}>
+      <StatRow
+        stats={[
+          { label: 'Check-ins', value: formatFigure(dailyRecords?.length) },
+          { label: 'Goal days', value: formatFigure(goalDays?.length) },
+          { label: 'Minutes', value: formatFigure(dailyRecords && sumMinutes(dailyRecords)) },
+        ]}
+      />
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    figures: {
+      borderTopColor: palette.border,
+      borderTopWidth: 1,
+      marginHorizontal: spacing.md,
+      marginVertical: spacing.xs,
+      paddingTop: spacing.sm,
+    },
+  });
