@@ -8,10 +8,9 @@ import {
   renderApp,
   typeText,
 } from '@test/renderApp';
-import { createTeamFixture } from '@test/team/teamFixture';
+import { addPendingSession, createTeamFixture } from '@test/team/teamFixture';
 
-async function openSettings(displayNames?: string[]) {
-  const fixture = createTeamFixture(displayNames);
+async function openSettings(fixture = createTeamFixture()) {
   const app = await renderApp(fixture.device, { user: fixture.owner, path: '/team' });
   await pressButton('Team settings');
   return { ...fixture, ...app };
@@ -152,7 +151,7 @@ describe('transferring ownership', () => {
   });
 
   test('is not offered to the only member', async () => {
-    await openSettings(['Alex']);
+    await openSettings(createTeamFixture(['Alex']));
 
     expect(screen.queryByText('Transfer ownership')).toBeNull();
   });
@@ -168,6 +167,18 @@ describe('deleting the team', () => {
 
     expect(api.store.teams).toEqual([]);
     expect(screen.getByRole('button', { name: 'Create team' })).toBeVisible();
+  });
+
+  test('sends a pending session first', async () => {
+    const fixture = createTeamFixture();
+    await addPendingSession(fixture.device, fixture.owner);
+    const { api, owner } = await openSettings(fixture);
+    api.setFault('createSession', null);
+
+    await pressButton('Delete team');
+    await pressButton('Delete for everyone');
+
+    expect(owner.sessions).toHaveLength(1);
   });
 
   test('does nothing when cancelled', async () => {

@@ -4,7 +4,7 @@ import { listDatesEndingAt, type LocalDate } from '@rules/localDate';
 import { summarizeProgress } from '@rules/progress';
 import { TEAM_WINDOW_DAYS } from '@rules/teams';
 
-export interface TrendDay {
+interface TrendDay {
   localDate: LocalDate;
   memberMinutes: number;
 }

@@ -16,7 +16,7 @@ import { useSync } from '@/sync/SyncContext';
 const MEMBERSHIP_QUERY_KEY = ['team'];
 const POLL_INTERVAL_MS = 30_000;
 
-export interface Membership {
+interface Membership {
   team: Team | null;
   /** The team that the user lost through no command from this device, until acknowledged. */
   formerTeamName: string | null;
@@ -105,6 +105,7 @@ async function executeCommand(sync: Sync, command: TeamCommand): Promise<Team | 
       await api.removeMember(command.teamId, userId);
       return null;
     case 'delete':
+      await flushQueue(sync);
       await api.deleteTeam(command.teamId);
       return null;
     case 'update':

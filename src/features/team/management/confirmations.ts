@@ -67,7 +67,7 @@ export function createTransferConfirmation(team: TeamSummary, member: TeamMember
     command: { type: 'transferOwnership', teamId: team.id, memberId: member.userId },
     sheetProps: {
       title: 'Who takes over?',
-      message: `You stay in the team, but only ${member.displayName} will be able to change its settings or hand it back to you.`,
+      message: `You stay in the team, but only ${member.displayName} can change its settings or hand it back.`,
       confirmLabel: 'Make owner',
       isDestructive: false,
     },

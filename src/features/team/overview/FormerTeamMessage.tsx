@@ -13,8 +13,8 @@ export function FormerTeamMessage({ teamName }: { teamName: string }): ReactNode
   return (
     <StatusMessage
       drawing={<Illustration icon={DoorOpen} />}
-      title={`You're no longer in ${teamName}`}
-      message="You were removed, or the team was deleted. Your streak, points and history are still yours."
+      title={`You're no longer in\n${teamName}`}
+      message="You were removed, or the team was deleted. You keep your streak, points and history."
     >
       <Button label="Got it" onPress={() => setCachedTeam(null)} />
     </StatusMessage>

@@ -1,10 +1,12 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Team } from '@/api/types';
 import { Button } from '@/components/Button';
 import { useSync } from '@/sync/SyncContext';
 import { useOwnProgress } from '@/sync/useProgress';
+import { spacing } from '@/theme';
 
 import { InviteCodeCard } from '../invite/InviteCodeCard';
 import { InviteFriendsCard } from '../invite/InviteFriendsCard';
@@ -45,6 +47,7 @@ export function TeamOverview({ cachedTeam, updatedAtMs }: TeamOverviewProps): Re
         icon={LogOut}
         variant="plainDestructive"
         onPress={() => setIsLeaveSheetOpen(true)}
+        style={styles.leaveButton}
       />
       {isLeaveSheetOpen && (
         <TeamCommandSheet
@@ -55,3 +58,7 @@ export function TeamOverview({ cachedTeam, updatedAtMs }: TeamOverviewProps): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  leaveButton: { marginTop: spacing.md },
+});
