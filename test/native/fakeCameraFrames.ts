@@ -8,11 +8,14 @@ interface Image {
 
 const MARKER_RADIUS_PIXELS = 10;
 
+/** A grey that passes the light check. */
+const BACKGROUND_LEVEL = 128;
+
 /** Where the upright scene shows its red, green and blue dot, as fractions of its size. */
 export const markerPositions = {
-  head: { x: 0.5, y: 0.15 },
-  hips: { x: 0.45, y: 0.5 },
-  leftWrist: { x: 0.8, y: 0.35 },
+  top: { x: 0.45, y: 0.15 },
+  centre: { x: 0.45, y: 0.5 },
+  right: { x: 0.8, y: 0.5 },
 };
 
 function createUprightScene(width: number, height: number): Image {
@@ -23,7 +26,9 @@ function createUprightScene(width: number, height: number): Image {
     height,
     getRgb: (x, y) =>
       markers.map((marker) =>
-        hypot(x - marker.x * width, y - marker.y * height) < MARKER_RADIUS_PIXELS ? 255 : 0,
+        hypot(x - marker.x * width, y - marker.y * height) < MARKER_RADIUS_PIXELS
+          ? 255
+          : BACKGROUND_LEVEL,
       ),
   };
 }
@@ -54,23 +59,31 @@ export function createFrame({
   };
 }
 
-/** The native half of the resize plugin: it crops, scales, then rotates (ResizePlugin.cpp, .mm). */
+/** Crops, scales, then rotates, as the resize plugin does (ResizePlugin.cpp, ResizePlugin.mm). */
+function resizeFrame(frame: Image, { crop, scale, rotation, pixelFormat, dataType }) {
+  expect({ pixelFormat, dataType }).toEqual({ pixelFormat: 'rgb', dataType: 'uint8' });
+  const scaledImage = {
+    ...scale,
+    getRgb: (x: number, y: number) =>
+      frame.getRgb(
+        crop.x + (x * crop.width) / scale.width,
+        crop.y + (y * crop.height) / scale.height,
+      ),
+  };
+  const { width, height, getRgb } = rotateClockwise(scaledImage, parseInt(rotation, 10));
+  const pixels = new Uint8Array(width * height * 3);
+  for (let y = 0; y < height; y += 1) {
+    for (let x = 0; x < width; x += 1) pixels.set(getRgb(x, y), (y * width + x) * 3);
+  }
+  return pixels.buffer;
+}
+
+// Drawing is slow, so a test that streams one frame object draws it once.
+const buffersByFrame = new WeakMap<Image, ArrayBuffer>();
+
 export const fakeResizePlugin = markAsHostValue({
-  call(frame: Image, { crop, scale, rotation, pixelFormat, dataType }) {
-    expect({ pixelFormat, dataType }).toEqual({ pixelFormat: 'rgb', dataType: 'uint8' });
-    const scaledImage = {
-      ...scale,
-      getRgb: (x: number, y: number) =>
-        frame.getRgb(
-          crop.x + (x * crop.width) / scale.width,
-          crop.y + (y * crop.height) / scale.height,
-        ),
-    };
-    const { width, height, getRgb } = rotateClockwise(scaledImage, parseInt(rotation, 10));
-    const pixels = new Uint8Array(width * height * 3);
-    for (let y = 0; y < height; y += 1) {
-      for (let x = 0; x < width; x += 1) pixels.set(getRgb(x, y), (y * width + x) * 3);
-    }
-    return pixels.buffer;
+  call(frame: Image, options) {
+    if (!buffersByFrame.has(frame)) buffersByFrame.set(frame, resizeFrame(frame, options));
+    return buffersByFrame.get(frame);
   },
 });

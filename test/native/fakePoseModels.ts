@@ -1,13 +1,14 @@
-// Models with BlazePose's tensor layout that locate the coloured dots of fakeCameraFrames.ts.
+// Models that see a body attached to the coloured dots of fakeCameraFrames.ts. The body is turned
+// or mirrored whenever the dots in the model's input are.
+import { createDetectorOutputs, createLandmarkOutputs } from '@test/poses/modelOutputs';
+
+import type { Point } from '@/pose/geometry';
+
+import { markerPositions } from './fakeCameraFrames';
 import { markAsHostValue } from './workletRuntime';
 
-export const NOSE_INDEX = 0;
-export const LEFT_WRIST_INDEX = 15;
-const HIP_CENTRE_INDEX = 33;
-const SCALE_POINT_INDEX = 34;
-
-const ANCHOR_COUNT = 2254;
 const FIRST_ANCHOR_PIXELS = 4;
+const VISIBILITY_LOGIT = 5;
 
 /** Returns the centroid `[x, y]` of each colour channel of the square tensor `input`. */
 function locateMarkers(input: ArrayBuffer, sizePixels: number) {
@@ -15,7 +16,7 @@ function locateMarkers(input: ArrayBuffer, sizePixels: number) {
   // fast-tflite ignores an input of the wrong size without an error.
   expect(values.length).toBe(sizePixels * sizePixels * 3);
 
-  const [head, hips, leftWrist] = [0, 1, 2].map((channel) => {
+  const [top, centre, right] = [0, 1, 2].map((channel) => {
     const sum = { x: 0, y: 0, pixelCount: 0 };
     for (let index = 0; index < sizePixels * sizePixels; index += 1) {
       if (values[index * 3 + channel] !== 1) continue;
@@ -25,39 +26,44 @@ function locateMarkers(input: ArrayBuffer, sizePixels: number) {
     }
     return [sum.x / sum.pixelCount, sum.y / sum.pixelCount];
   });
-  return { head, hips, leftWrist };
+  return { top, centre, right };
 }
 
-function runDetector([input]: ArrayBuffer[]) {
-  const { head, hips } = locateMarkers(input, 224);
-  const values = new Float32Array(ANCHOR_COUNT * 12);
-  values.set(
-    [...hips, ...head].map((pixels) => pixels - FIRST_ANCHOR_PIXELS),
-    4,
+function runDetector(input: ArrayBuffer) {
+  const { top, centre } = locateMarkers(input, 224);
+  const [hipCentre, scalePoint] = [centre, top].map((point) =>
+    point.map((pixels) => pixels - FIRST_ANCHOR_PIXELS),
   );
-  const logits = new Float32Array(ANCHOR_COUNT).fill(-10);
-  logits[0] = 10;
-  return [values.buffer, logits.buffer];
+  return createDetectorOutputs({ anchorIndex: 0, hipCentre, scalePoint });
 }
 
-function runLandmarkModel([input]: ArrayBuffer[]) {
-  const { head, hips, leftWrist } = locateMarkers(input, 256);
-  const landmarks = new Float32Array(39 * 5);
-  landmarks.set(head, NOSE_INDEX * 5);
-  landmarks.set(leftWrist, LEFT_WRIST_INDEX * 5);
-  landmarks.set(hips, HIP_CENTRE_INDEX * 5);
-  landmarks.set(head, SCALE_POINT_INDEX * 5);
-  const probability = Float32Array.of(1);
-  const mask = new Float32Array(256 * 256);
-  const heatmap = new Float32Array(64 * 64 * 39).fill(-10);
-  return [landmarks.buffer, probability.buffer, mask.buffer, heatmap.buffer];
+function runLandmarkModel(input: ArrayBuffer, bodyPoints: Point[]) {
+  const { top, centre, right } = locateMarkers(input, 256);
+  const { top: sceneTop, centre: sceneCentre, right: sceneRight } = markerPositions;
+
+  const outputs = createLandmarkOutputs();
+  const landmarks = new Float32Array(outputs[0]);
+  [...bodyPoints, sceneCentre, sceneTop].forEach(({ x, y }, index) => {
+    const rightRatio = (x - sceneCentre.x) / (sceneRight.x - sceneCentre.x);
+    const topRatio = (y - sceneCentre.y) / (sceneTop.y - sceneCentre.y);
+    const position = centre.map(
+      (origin, axis) =>
+        origin + rightRatio * (right[axis] - origin) + topRatio * (top[axis] - origin),
+    );
+    landmarks.set([...position, 0, VISIBILITY_LOGIT], index * 5);
+  });
+  return outputs;
 }
 
-function createBoxedModel(run: (inputs: ArrayBuffer[]) => ArrayBuffer[]) {
-  const model = { runSync: jest.fn(run) };
+function createBoxedModel(run: (input: ArrayBuffer) => ArrayBuffer[]) {
+  const model = { runSync: jest.fn(([input]) => run(input)) };
   return markAsHostValue({ unbox: () => model });
 }
 
-export function createFakePoseModels() {
-  return { detector: createBoxedModel(runDetector), landmarks: createBoxedModel(runLandmarkModel) };
+/** `scene.bodyPoints` holds the 33 keypoints, as fractions of the upright frame's size. */
+export function createFakePoseModels(scene: { bodyPoints: Point[] }) {
+  return {
+    detector: createBoxedModel(runDetector),
+    landmarks: createBoxedModel((input) => runLandmarkModel(input, scene.bodyPoints)),
+  };
 }
