@@ -8,8 +8,8 @@ const MIN_REP_TRAVEL_DEGREES = 20;
 /** A smaller movement is fidgeting, and gets "Keep moving" instead of the exercise's cue. */
 const MIN_CUED_TRAVEL_DEGREES = 12;
 
-/** Both thresholds can lie near one end of a user's range, so the way back is also relative. */
-const MIN_RETURN_FRACTION = 0.5;
+/** The two thresholds can be only 5° apart, so the way back has a minimum of its own. */
+const MIN_RETURN_DEGREES = 15;
 
 /** One movement out of the start position and back. */
 export interface RepAttempt {
@@ -50,7 +50,7 @@ export function advanceAttempt(
   const hasReturned =
     isAtStart &&
     maxTravelDegrees >= MIN_REP_TRAVEL_DEGREES &&
-    travelDegrees <= (1 - MIN_RETURN_FRACTION) * maxTravelDegrees;
+    maxTravelDegrees - travelDegrees >= MIN_RETURN_DEGREES;
   if (hasReturned || travelDegrees <= 0) {
     return { attempt: newAttempt, isRepCompleted: attempt.endFailure === null, cue: null };
   }

@@ -38,6 +38,17 @@ test('counts bouncing at the bottom as one rep', () => {
   );
 });
 
+test('counts glute bridges after lying down from a far more folded position', () => {
+  const halfSitting = { ...getExercisePose('gluteBridge', 0), torsoDegrees: -48 };
+
+  const session = startSession('gluteBridge').play(
+    createStill(halfSitting, 1000),
+    createReps('gluteBridge', 3, { minDepth: 0.2 }),
+  );
+
+  expect(session.result.reps).toBe(3);
+});
+
 test('counts a rep that takes 20 s', () => {
   const slowRep = createReps('squat', 1, { repDurationMs: 20_000 });
 

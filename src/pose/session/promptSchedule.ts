@@ -28,7 +28,8 @@ export function advancePromptSchedule(
   const { kind } = duePrompt;
   // The wording changes only when the prompt fires, so the banner does not flicker between causes.
   const keptPrompt = shownPrompt?.kind === kind ? shownPrompt : null;
-  if (failingChecks[0].failure !== duePrompt) {
+  const isHigherPriorityFailing = failingChecks[0].failure !== duePrompt;
+  if (isHigherPriorityFailing) {
     return { schedule: { shownPrompt: keptPrompt, lastFiredMs }, firedPrompt: null };
   }
   if (timestampMs - (lastFiredMs[kind] ?? -Infinity) < PROMPT_REPEAT_INTERVAL_MS) {
