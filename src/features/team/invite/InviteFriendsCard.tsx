@@ -29,7 +29,7 @@ export function InviteFriendsCard({ team }: { team: DisplayedTeam }): ReactNode 
       />
       <InviteCode inviteCode={team.inviteCode} isProminent />
       <Text variant="callout" isCentered>
-        Four spots are open. Who's in?
+        Invite up to four friends.
       </Text>
       {error !== null && <Notice tone="error" message={error} />}
       <View style={styles.actions}>
