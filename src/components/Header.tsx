@@ -17,9 +17,11 @@ interface HeaderProps {
   /** Shows the back button. Most screens pass `navigateBack`. */
   onBack?: () => void;
   trailing?: ReactNode;
+  /** Sets a title of any length smaller, where a second line would take needed room. */
+  isCompact?: boolean;
 }
 
-export function Header({ title, overline, onBack, trailing }: HeaderProps): ReactNode {
+export function Header({ title, overline, onBack, trailing, isCompact }: HeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={onBack} />}
@@ -31,7 +33,7 @@ export function Header({ title, overline, onBack, trailing }: HeaderProps): Reac
         )}
         <Text
           role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'metric' : 'screenTitle'}
+          variant={isCompact || title.length > MAX_LARGE_TITLE_LENGTH ? 'metric' : 'screenTitle'}
           maxFontSizeMultiplier={1.3}
           numberOfLines={2}
         >

@@ -13,6 +13,7 @@ export interface SessionSnapshot {
   state: SessionState;
   /** The events of the latest action only. */
   events: SessionEvent[];
+  /** Null until the first frame after the camera starts, restarts or switches. */
   latestFrame: PoseFrame | null;
   /** Fixed at the first start, and null until then. */
   identity: Pick<NewSession, 'id' | 'startedAt' | 'localDate'> | null;
@@ -34,10 +35,11 @@ function reduceSnapshot(
   const { state, events } = reduceSession(snapshot.state, action);
   const isRunning = state.stage.phase === 'running';
   const isNewHold = events.some(({ type }) => type === 'started' || type === 'prompt');
+  const previousFrame = action.type === 'interrupt' ? null : snapshot.latestFrame;
   return {
     state,
     events,
-    latestFrame: action.type === 'frame' ? action.frame : snapshot.latestFrame,
+    latestFrame: action.type === 'frame' ? action.frame : previousFrame,
     identity: snapshot.identity ?? (isRunning ? createSessionIdentity(clock) : null),
     endTimeMs: isRunning ? clock.getTimeMs() : snapshot.endTimeMs,
     holdStartSeconds: isNewHold

@@ -43,6 +43,7 @@ test('mirrors the overlay for the front camera only', async () => {
   expect(getDecoration('pose-overlay')).toHaveStyle(MIRRORED_STYLE);
 
   await pressButton('Switch to the back camera');
+  await performActivity('standStill', 1);
 
   expect(getDecoration('pose-overlay')).not.toHaveStyle(MIRRORED_STYLE);
 });
@@ -50,11 +51,13 @@ test('mirrors the overlay for the front camera only', async () => {
 test('does not render for frames that only move the skeleton', async () => {
   const device = createTestDevice();
   const onRender = jest.fn();
-  device.services.SafeAreaProvider = ({ children }) => (
-    <Profiler id="app" onRender={onRender}>
-      <TestSafeAreaProvider>{children}</TestSafeAreaProvider>
-    </Profiler>
-  );
+  device.services.SafeAreaProvider = function ProfiledProvider({ children }) {
+    return (
+      <Profiler id="app" onRender={onRender}>
+        <TestSafeAreaProvider>{children}</TestSafeAreaProvider>
+      </Profiler>
+    );
+  };
   const { performActivity } = await renderSession({ device });
   expect(onRender).toHaveBeenCalled();
   onRender.mockClear();

@@ -13,6 +13,7 @@ import { SetupControls } from '../setup/SetupControls';
 import { SetupOverlay } from '../setup/SetupOverlay';
 import { isSetupPhase } from '../setup/setupStatus';
 import type { DailyGoal } from '../useDailyGoal';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { VoiceSwitch } from '../voice/VoiceSwitch';
 import { CountingEdge } from '../workout/CountingEdge';
 import { LeaveGuard } from '../workout/LeaveGuard';
@@ -33,12 +34,20 @@ interface CameraScreenProps {
 export function CameraScreen({ store, status, camera, goal }: CameraScreenProps): ReactNode {
   const exercise = useStore(store, ({ state }) => state.exercise);
   const holdStartSeconds = useStore(store, (snapshot) => snapshot.holdStartSeconds);
+  const isShortScreen = useIsShortScreen();
   const exerciseName = exerciseGuides[exercise].name;
   const { dispatch } = store;
 
   const { header, overlay, footer, edge } = isSetupPhase(status)
     ? {
-        header: <Header title={exerciseName} onBack={navigateBack} trailing={<VoiceSwitch />} />,
+        header: (
+          <Header
+            title={exerciseName}
+            onBack={navigateBack}
+            trailing={<VoiceSwitch />}
+            isCompact={isShortScreen}
+          />
+        ),
         overlay: <SetupOverlay exercise={exercise} status={status} camera={camera} />,
         footer: <SetupControls status={status} camera={camera} dispatch={dispatch} />,
       }

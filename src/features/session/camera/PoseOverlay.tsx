@@ -12,6 +12,9 @@ import { createSkeletonPaths } from './skeletonPaths';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
+/** As fractions of the frame. Wide enough for a person lying down, and clear of the hint below. */
+const OUTLINE_BOUNDS = { x: 0.05, y: 0.04, width: 0.9, height: 0.82 };
+
 interface PoseOverlayProps {
   store: SessionStore;
   isMirrored: boolean;
@@ -58,10 +61,10 @@ export function PoseOverlay({
         <G fill="none" strokeLinecap="round" strokeWidth={lineWidth}>
           {outlineColor && (
             <Rect
-              x={0.05 * width}
-              y={0.04 * height}
-              width={0.9 * width}
-              height={0.82 * height}
+              x={OUTLINE_BOUNDS.x * width}
+              y={OUTLINE_BOUNDS.y * height}
+              width={OUTLINE_BOUNDS.width * width}
+              height={OUTLINE_BOUNDS.height * height}
               rx={8 * lineWidth}
               stroke={palette[outlineColor]}
               strokeDasharray={[2.2 * lineWidth, 2.6 * lineWidth]}

@@ -97,6 +97,17 @@ describe('Save', () => {
     expect(user.sessions).toMatchObject([{ effectiveSeconds: 40 }]);
   });
 
+  test('dates the session in the zone that the phone has at its start', async () => {
+    const { device, user, performActivity } = await renderSetup({ exercise: 'plank' });
+    device.setTimeZone('America/Los_Angeles');
+    await performActivity('exercise', 40);
+    await pressButton('Finish');
+
+    await pressButton('Save');
+
+    expect(user.sessions).toMatchObject([{ localDate: '2027-01-21' }]);
+  });
+
   test('counts a session that spans midnight for its start date', async () => {
     const { device, user, performActivity } = await renderSession({ exercise: 'plank' });
     device.setTime('2027-01-23T00:01:00+01:00');

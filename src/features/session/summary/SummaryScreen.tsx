@@ -54,7 +54,7 @@ export function SummaryScreen({ session, ending, onKeepGoing }: SummaryScreenPro
       {ending === 'restored' && (
         <Notice icon={History} message="The app closed, but we kept your session." />
       )}
-      {ending === 'timeLimit' && <Notice message="A session finishes by itself after 4 hours." />}
+      {ending === 'timeLimit' && <Notice message="Sessions end after 4 hours." />}
       <ResultCard session={session} dailyRecord={outcome?.dailyRecord} />
       <SessionStats session={session} pointsEntries={outcome?.pointsEntries ?? []} />
       <SectionHeader title="Prompts" />

@@ -92,6 +92,12 @@ describe('after 60 s out of frame', () => {
 });
 
 describe('the back gesture', () => {
+  test("cannot close the screen natively, as iOS's swipe would", async () => {
+    await renderSession();
+
+    expect(screen.UNSAFE_queryAllByProps({ preventNativeDismiss: true })).not.toHaveLength(0);
+  });
+
   test('pauses and asks', async () => {
     await renderPlankOf40Seconds();
 
