@@ -56,6 +56,8 @@ export function TeamScreen(): ReactNode {
 
   return (
     <Screen
+      // Resets the scroll position when the user joins or leaves a team.
+      key={team?.id}
       hasTabBar
       header={team ? <TeamHeader team={team} /> : <Header title="Team" />}
       onRefresh={refreshAll}

@@ -40,7 +40,7 @@ const adviceByErrorCode: Partial<Record<ApiErrorCode, Fact>> = {
   rateLimited: {
     icon: Hourglass,
     title: 'Joining is paused',
-    subtitle: 'Limiting wrong codes keeps teams private. You can still train and keep your streak.',
+    subtitle: 'Limiting wrong codes keeps teams private. You can still train.',
   },
 };
 

@@ -14,7 +14,7 @@ export function FormerTeamMessage({ teamName }: { teamName: string }): ReactNode
     <StatusMessage
       drawing={<Illustration icon={DoorOpen} />}
       title={`You're no longer in\n${teamName}`}
-      message="You were removed, or the team was deleted. You keep your streak, points and history."
+      message="You were removed, or the team was deleted. You keep all your progress."
     >
       <Button label="Got it" onPress={() => setCachedTeam(null)} />
     </StatusMessage>
