@@ -1,4 +1,5 @@
 import { listStreakMinutes } from '../support/history';
+import { captureLoadingStates } from '../support/loadingStates';
 import type { Phone } from '../support/Phone';
 import { expect, LONGEST_DISPLAY_NAME, test } from '../support/screenshotFixtures';
 
@@ -32,4 +33,13 @@ test('posters', async ({ phone, createUser, captureState, isSmall }) => {
   await phone.pressButton('Share');
   await expect(phone.screen.getByRole('alert')).toBeVisible();
   await captureState('poster-sharing-failed');
+});
+
+test('a poster before its data has loaded', async ({ phone, createUser, captureState }) => {
+  await captureLoadingStates(phone, captureState, {
+    name: 'poster',
+    path: '/poster/streak-3-2027-01-22',
+    user: await createUser(),
+    urlPattern: '**/v1/milestones',
+  });
 });

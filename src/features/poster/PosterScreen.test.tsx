@@ -53,6 +53,18 @@ describe('the content', () => {
     expect(haptics.play.mock.calls).toEqual([['success']]);
   });
 
+  test('loads on Retry after an error', async () => {
+    const { api, user, launchApp } = createAccount();
+    api.addStreak(user, TODAY, 3);
+    api.setFault('listMilestones', 'internalError');
+    await launchApp(`/poster/streak-3-${TODAY}`);
+    api.setFault('listMilestones', null);
+
+    await pressButton('Retry');
+
+    expect(getPoster()).toBeVisible();
+  });
+
   test('shows the not-found screen for a milestone that the user has not reached', async () => {
     await createAccount().launchApp(`/poster/streak-365-${TODAY}`);
 

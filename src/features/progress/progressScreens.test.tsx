@@ -229,6 +229,27 @@ describe.each([
     expect(screen.getByText('Offline. This may be out of date.')).toBeVisible();
   });
 
+  test('keeps the figures when a refresh fails, and says so', async () => {
+    const { api, openScreen, resumeAppAt } = createScenario();
+    await openScreen();
+    api.setFault(operationId, 'internalError');
+
+    await resumeAppAt('2027-01-22T09:00:00+01:00');
+
+    expect(screen.getByText('Check-in')).toBeVisible();
+    expect(screen.getByText("Couldn't refresh just now.")).toBeVisible();
+  });
+
+  test('leads to the Team tab once the teammate has left', async () => {
+    const { openScreen, removeTeammate } = createScenario();
+    removeTeammate();
+    await openScreen();
+
+    await pressButton('Go to Team');
+
+    expect(screen).toHavePathname('/team');
+  });
+
   test('hides the figures once the teammate has left', async () => {
     const { openScreen, removeTeammate, resumeAppAt } = createScenario();
     await openScreen();
