@@ -10,6 +10,7 @@ import type { SessionStore } from '../sessionStore';
 import { areChecksGreen, isSetupPhase } from '../setup/setupStatus';
 import { PoseOverlay } from './PoseOverlay';
 import type { Camera } from './useCamera';
+import { useWakeLock } from './useWakeLock';
 
 interface CameraPictureProps {
   store: SessionStore;
@@ -24,12 +25,12 @@ function getOutlineColor(status: SessionStatus): ColorName | null {
 
 /** Shows the live picture with its overlay, and feeds the frames to the session. */
 export function CameraPicture({ store, status, camera }: CameraPictureProps): ReactNode {
-  const { PoseCamera, wakeLock } = useServices();
+  const { PoseCamera } = useServices();
   const frameTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isActive = camera.isVisible && status.phase !== 'paused';
   const isAvailable = camera.isVisible && camera.status === 'ready';
 
-  useEffect(() => wakeLock.acquire(), [wakeLock]);
+  useWakeLock(store, status, isActive);
 
   // Losing, regaining or switching the camera pauses a running session, and restarts the checks.
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { createTestDevice, TestSafeAreaProvider } from '@test/createTestDevice';
-import { pressButton } from '@test/renderApp';
+import { advanceTime, pressButton } from '@test/renderApp';
 import { renderSession, renderSetup } from '@test/session/renderSession';
 import { screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
@@ -22,6 +22,72 @@ test('keeps the screen awake from setup until Finish', async () => {
 
   expect(acquire).toHaveBeenCalledTimes(1);
   expect(releaseWakeLock).toHaveBeenCalledTimes(1);
+});
+
+describe('an unattended phone', () => {
+  const IDLE_TIMEOUT_MS = 5 * 60_000;
+
+  function isScreenKeptAwake(device) {
+    const { results } = device.services.wakeLock.acquire.mock;
+    return results.some(({ value: release }) => release.mock.calls.length === 0);
+  }
+
+  async function renderAutoPause() {
+    const session = await renderSession();
+    await session.performActivity('stepOut', 61);
+    return session;
+  }
+
+  test('can sleep during a pause', async () => {
+    const { device } = await renderSession();
+
+    await pressButton('Pause');
+
+    expect(isScreenKeptAwake(device)).toBe(false);
+  });
+
+  test('stays awake 4 minutes into an auto-pause', async () => {
+    const { device } = await renderAutoPause();
+
+    await advanceTime(4 * 60_000);
+
+    expect(isScreenKeptAwake(device)).toBe(true);
+  });
+
+  test('pauses and releases the camera after 5 minutes of auto-pause', async () => {
+    const { device } = await renderAutoPause();
+
+    await advanceTime(IDLE_TIMEOUT_MS);
+
+    expect(screen.getByText("Resume when you're ready")).toBeVisible();
+    expect(device.camera.getProps()?.isActive).toBe(false);
+  });
+
+  test('pauses again after 5 minutes in the setup that follows Resume', async () => {
+    await renderAutoPause();
+    await pressButton('Resume');
+
+    await advanceTime(IDLE_TIMEOUT_MS);
+
+    expect(screen.getByText("Resume when you're ready")).toBeVisible();
+  });
+
+  test('can sleep after 5 minutes in the first setup', async () => {
+    const { device } = await renderSetup();
+
+    await advanceTime(IDLE_TIMEOUT_MS);
+
+    expect(isScreenKeptAwake(device)).toBe(false);
+  });
+
+  test('stays awake again when a session starts after that timeout', async () => {
+    const { device, performActivity } = await renderSetup();
+    await advanceTime(IDLE_TIMEOUT_MS);
+
+    await performActivity('standStill', 7);
+
+    expect(isScreenKeptAwake(device)).toBe(true);
+  });
 });
 
 test('is dark, with a light status bar, in the light appearance', async () => {
