@@ -25,6 +25,41 @@ test('loses at most 5 s when the app is killed in a running session', async () =
   expect(user.sessions[0].effectiveSeconds).toBeGreaterThanOrEqual(38);
 });
 
+describe('with two drafts', () => {
+  async function renderTwoDrafts() {
+    const session = await renderSummary(42);
+    const { storage } = session.device.services;
+    const key = (await storage.getAllKeys()).find((storedKey) => storedKey.includes('draft:'));
+    const { version, record } = JSON.parse(await storage.getItem(key));
+    const laterId = `f${record.id.slice(1)}`;
+    await storage.setItem(
+      key.replace(record.id, laterId),
+      JSON.stringify({ version, record: { ...record, id: laterId, exercise: 'wallSit' } }),
+    );
+    await session.relaunchApp();
+    return session;
+  }
+
+  test('saves one after the other, then returns to Home', async () => {
+    const { user } = await renderTwoDrafts();
+
+    await pressButton('Save');
+    await pressButton('Save');
+
+    expect(user.sessions).toMatchObject([{ exercise: 'plank' }, { exercise: 'wallSit' }]);
+    expect(screen).toHavePathname('/');
+  });
+
+  test('opens the second when the first is discarded', async () => {
+    await renderTwoDrafts();
+
+    await pressButton('Discard');
+    await pressButton('Discard session');
+
+    expect(screen.getByText(/^Wall sit/i)).toBeVisible();
+  });
+});
+
 test('offers no way to continue a restored session', async () => {
   const { relaunchApp } = await renderSummary(30);
 

@@ -5,8 +5,13 @@ import { useRestoredDraft } from '@/sync/useLocalSessions';
 
 import { SummaryScreen } from './summary/SummaryScreen';
 
+/** Shows each restored draft in turn. The next one replaces the Summary before that can close. */
 export function RestoredSessionScreen(): ReactNode {
-  // Save and Discard remove the draft while this screen is still closing.
-  const [session] = useState(useRestoredDraft());
-  return session ? <SummaryScreen session={session} ending="restored" /> : <Redirect href="/" />;
+  const draft = useRestoredDraft();
+  // Save and Discard remove the last draft while this screen is still closing.
+  const [session, setSession] = useState(draft);
+  if (draft && draft !== session) setSession(draft);
+
+  if (!session) return <Redirect href="/" />;
+  return <SummaryScreen key={session.id} session={session} ending="restored" />;
 }
