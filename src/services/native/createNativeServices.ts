@@ -3,7 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from '../services';
 import { PoseCamera } from './camera/PoseCamera';
-import { cameraPermission } from './cameraPermission';
+import { createCameraPermission } from './cameraPermission';
 import { clock } from './clock';
 import { connectivity } from './connectivity';
 import { haptics } from './haptics';
@@ -18,7 +18,7 @@ import { wakeLock } from './wakeLock';
 
 export function createNativeServices(apiUrl: string): Services {
   return {
-    cameraPermission,
+    cameraPermission: createCameraPermission(),
     clock,
     connectivity,
     haptics,
