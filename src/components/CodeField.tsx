@@ -72,7 +72,6 @@ export function CodeField({
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           inputMode="numeric"
-          caretHidden
           style={styles.input}
           {...inputProps}
         />
@@ -84,6 +83,7 @@ export function CodeField({
 const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: spacing.xs },
   box: { alignItems: 'center', flex: 1, justifyContent: 'center', minHeight: 60 },
-  // iOS sends no touches to a view with an opacity under 0.01.
+  // iOS sends no touches to a view with an opacity under 0.01. The opacity also hides the caret,
+  // whereas `caretHidden` would remove the Paste menu.
   input: { ...StyleSheet.absoluteFill, color: 'transparent', opacity: 0.02 },
 });

@@ -47,6 +47,11 @@ test.each([
   expect(onChange).toHaveBeenCalledWith(expectedCode);
 });
 
+test('CodeField keeps its caret, without which a long press offers no Paste', () => {
+  render(<CodeField label="Code" value="" onChange={jest.fn()} />);
+  expect(screen.getByLabelText('Code')).not.toHaveProp('caretHidden', true);
+});
+
 test('TextField announces its error to screen readers', () => {
   render(<TextField label="Name" error="Enter your name" />);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your name');
