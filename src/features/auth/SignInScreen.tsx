@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { parseEmail } from '@rules/input';
 
@@ -20,7 +21,8 @@ import { useAuth } from './AuthContext';
 import { SignInHero } from './SignInHero';
 
 function openCodeScreen(email: string): void {
-  router.navigate({ pathname: '/sign-in-code', params: { email } });
+  // `useLocalSearchParams` decodes a value a second time, and an address may contain "%".
+  router.navigate({ pathname: '/sign-in-code', params: { email: encodeURIComponent(email) } });
 }
 
 export function SignInScreen(): ReactNode {
@@ -42,6 +44,8 @@ export function SignInScreen(): ReactNode {
     const email = parseEmail(emailText);
     setErrorMessage(email.isValid ? null : emailErrors[email.issue]);
     if (!email.isValid) return;
+    // The next screen's KeyboardAvoidingView would not make room for a keyboard that is already open.
+    Keyboard.dismiss();
     try {
       await createApi(network).requestCode(email.value);
       openCodeScreen(email.value);

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createTestDevice, type TestDevice } from '@test/createTestDevice';
 import { advanceTime, flushUpdates, pressButton, renderApp, typeText } from '@test/renderApp';
@@ -41,6 +42,21 @@ describe('address', () => {
       enterKeyHint: 'send',
     });
   });
+
+  test('closes the keyboard before the code screen opens', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    device.api.holdReplies('requestCode');
+    await requestCode();
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test.each(['alex+gym@example.com', 'alex%41@example.com', "o'brien&co#1@example.com"])(
+    'passes %s to the code screen unchanged',
+    async (email) => {
+      await requestCode(email);
+      expect(screen.getByText(email)).toBeVisible();
+    },
+  );
 
   test('marks the button as busy while sending', async () => {
     device.api.holdReplies('requestCode');
