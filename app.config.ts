@@ -4,6 +4,12 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.tallyfive';
 
+// Expo sets NODE_ENV to `production` for a release. Such a build would stop at launch (index.tsx).
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+if (process.env.NODE_ENV === 'production' && !/^\s*https:\/\/\S/i.test(apiUrl)) {
+  throw new Error(`A release build needs an https EXPO_PUBLIC_API_URL, received "${apiUrl}".`);
+}
+
 // Expo evaluates this file without its TypeScript imports, so these repeat src/theme/palettes.ts.
 // test/native/appConfig.test.ts keeps them equal.
 const colors = { lightScreen: '#F6F8FA', darkScreen: '#000000', accentFill: '#0074E8' };

@@ -50,6 +50,9 @@ function checkSize(label: string, filePaths: string[], maxMegabytes: number): vo
   console.log(summary);
 }
 
+// app.config.ts refuses a release without an https address. These bundles are never run.
+process.env.EXPO_PUBLIC_API_URL = 'https://api.invalid';
+
 const outputDirectory = createTemporaryDirectory();
 runExpo(
   [
