@@ -38,6 +38,7 @@ export interface Sync extends LocalData, LocalActions, ProfileActions {
   deleteAccount(): Promise<void>;
 }
 
+/** Also matches the `unreadable:` copies of those rows. */
 function isRemovedAtSignOut(key: string): boolean {
   return [cachedQueryFormat, posterCandidateFormat].some(({ name }) => key.includes(`${name}:`));
 }
@@ -53,19 +54,22 @@ export async function loadSync(
   const { queryClient } = cache;
   if (initialProfile) queryClient.setQueryData(ownKeys.profile, initialProfile);
 
-  // Once the user gives up the token, a 401 to a request that is under way is no news.
+  // After a sign-out or a deletion, requests in flight get a 401 that must not be reported.
   let isUnauthorizedExpected = false;
   // If the reply to a deletion is lost, a later 401 shows that the server carried it out.
   let isDeletionUnanswered = false;
   const api = createApi(services.network, { token, onUnauthorized: handleUnauthorized });
+  const serverErrorCountsById = new Map<string, number>();
   const sender = createRetryScheduler(async (signal) => {
-    await sendSessions({ api, cache, queue }, signal);
+    await sendSessions({ api, cache, queue, serverErrorCountsById }, signal);
     if (!signal.aborted) await sendPosterShares(api, queryClient, posterShares);
   });
 
   async function stopAndRemoveKeys(shouldRemoveKey: (key: string) => boolean): Promise<void> {
     isUnauthorizedExpected = true;
     sender.stop();
+    // A queued reminder change would otherwise schedule notifications after the sign-out.
+    queryClient.getMutationCache().clear();
     await storage.close(shouldRemoveKey).catch(logStorageError);
   }
 

@@ -1,11 +1,14 @@
-import { ApiError } from '@/api/ApiError';
+import { ApiError, hasErrorCode } from '@/api/ApiError';
 
 const FIRST_RETRY_DELAY_MS = 2_000;
 // Reconnecting and returning to the foreground retry at once, so this only bounds a server outage.
 const MAX_RETRY_DELAY_MS = 300_000;
 
 interface RetryScheduler {
-  /** Runs the task, after the current run if there is one. Never rejects. */
+  /**
+   * Runs the task, after the current run if there is one. If that run times out, the call resolves
+   * with it and restarts the backoff, so that no caller waits for two timeouts. Never rejects.
+   */
   run(): Promise<void>;
   stop(): void;
 }
@@ -26,13 +29,17 @@ export function createRetryScheduler(task: (signal: AbortSignal) => Promise<void
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function runTask(): Promise<void> {
+    if (!isRunQueued || signal.aborted) return;
     isRunQueued = false;
     clearTimeout(retryTimer);
-    if (signal.aborted) return;
     try {
       await task(signal);
       failureCount = 0;
     } catch (error) {
+      if (isRunQueued && hasErrorCode(error, 'timeout')) {
+        isRunQueued = false;
+        failureCount = 0;
+      }
       failureCount += 1;
       if (!signal.aborted) retryTimer = setTimeout(run, getRetryDelayMs(failureCount, error));
     }

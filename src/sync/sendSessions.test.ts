@@ -1,4 +1,5 @@
 import { buildSession } from '@test/api/buildSession';
+import { createProblemResponse } from '@test/api/responses';
 import { createSyncFixture, TODAY, YESTERDAY } from '@test/sync/createSyncFixture';
 import { readOwnData } from '@test/sync/ownData';
 
@@ -121,6 +122,82 @@ describe('sending', () => {
     fakeApi.setFault('createSession', null);
     await sync.sendQueue();
     expect(user.sessions).toEqual([session, laterSession]);
+  });
+});
+
+describe('sendQueue during a request that hangs', () => {
+  async function sendDuringHangingRequest() {
+    const fixture = createSyncFixture();
+    const sync = await fixture.launchApp();
+    fixture.fakeApi.setFault('createSession', 'unreachable');
+    await sync.saveSession(session);
+    // Raises the retry delay to its maximum.
+    await jest.advanceTimersByTimeAsync(600_000);
+    fixture.fakeApi.holdReplies('*');
+    void sync.sendQueue();
+    await jest.advanceTimersByTimeAsync(0);
+    const onResult = jest.fn();
+    void sync.sendQueue().then(onResult);
+    return { ...fixture, onResult };
+  }
+
+  test('resolves after one timeout', async () => {
+    const { onResult } = await sendDuringHangingRequest();
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(onResult).toHaveBeenCalledWith(false);
+  });
+
+  test('sends again 2 s after the timeout, whatever the backoff was', async () => {
+    const { fakeApi, listSentSessionIds } = await sendDuringHangingRequest();
+    fakeApi.requests.length = 0;
+    await jest.advanceTimersByTimeAsync(12_000);
+    expect(listSentSessionIds()).toEqual([session.id]);
+  });
+});
+
+describe('a session that always causes a server error', () => {
+  async function saveBehindFailingSession() {
+    const fixture = await saveWithFault('unreachable');
+    const { fakeApi, sync } = fixture;
+    const { fetch } = fakeApi.network;
+    const fetchSpy = jest.spyOn(fakeApi.network, 'fetch').mockImplementation(async (request) => {
+      const isFailing = (await request.clone().text()).includes(session.id);
+      return isFailing ? createProblemResponse('internalError') : fetch(request);
+    });
+    fakeApi.setFault('createSession', null);
+    await sync.saveSession(laterSession);
+    await jest.advanceTimersByTimeAsync(0);
+    return { ...fixture, repairServer: () => fetchSpy.mockRestore() };
+  }
+
+  test('blocks a later session for two attempts, which keeps the id order', async () => {
+    const { sync, user } = await saveBehindFailingSession();
+    await sync.sendQueue();
+    expect(user.sessions).toEqual([]);
+  });
+
+  test('does not block a later session from the third attempt', async () => {
+    const { sync, user } = await saveBehindFailingSession();
+    await sync.sendQueue();
+    await sync.sendQueue();
+    expect(user.sessions).toEqual([laterSession]);
+  });
+
+  test('still counts on the phone after a later session has synced', async () => {
+    const { sync } = await saveBehindFailingSession();
+    await jest.advanceTimersByTimeAsync(600_000);
+    expect(readOwnData(sync, TODAY).progress).toMatchObject({
+      todayEffectiveSeconds: session.effectiveSeconds + laterSession.effectiveSeconds,
+      totalPoints: 10,
+    });
+  });
+
+  test('is sent without a trigger once the server is repaired', async () => {
+    const { user, repairServer } = await saveBehindFailingSession();
+    await jest.advanceTimersByTimeAsync(600_000);
+    repairServer();
+    await jest.advanceTimersByTimeAsync(300_000);
+    expect(user.sessions).toEqual([laterSession, session]);
   });
 });
 
