@@ -24,6 +24,7 @@ interface Reminder {
   setTime: (time: string | null) => void;
   /** Why the last change failed. */
   changeError: Error | null;
+  clearChangeError: () => void;
   /** True when the reminder is on but the system refuses it, as on a new phone. */
   isBlocked: boolean;
 }
@@ -74,9 +75,22 @@ export function ReminderProvider({ children }: PropsWithChildren): ReactNode {
     });
   }, [change.error, change.isPending, checkInDate, lifecycle, reminders, savedTime]);
 
+  function clearChangeError(): void {
+    // A reset during a change would hide that change's result.
+    if (change.isError) change.reset();
+  }
+
   const time = change.isPending ? change.variables : (savedTime ?? null);
   return (
-    <ReminderContext value={{ time, setTime: change.mutate, changeError: change.error, isBlocked }}>
+    <ReminderContext
+      value={{
+        time,
+        setTime: change.mutate,
+        changeError: change.error,
+        clearChangeError,
+        isBlocked,
+      }}
+    >
       {children}
     </ReminderContext>
   );

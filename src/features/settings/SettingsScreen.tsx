@@ -9,6 +9,7 @@ import { Header } from '@/components/Header';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { navigateBack } from '@/components/navigateBack';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { QueryFallback } from '@/features/loading/QueryFallback';
@@ -29,7 +30,7 @@ const appearanceOptions: ChipOption<Appearance>[] = [
 export function SettingsScreen(): ReactNode {
   const profileQuery = useProfile();
   const profile = profileQuery.data;
-  const { appearance, updatePreferences } = usePreferences();
+  const { appearance, hasSaveFailed, updatePreferences } = usePreferences();
   return (
     <Screen header={<Header title="Settings" onBack={navigateBack} />}>
       {profile ? (
@@ -38,6 +39,12 @@ export function SettingsScreen(): ReactNode {
         <QueryFallback query={profileQuery} cardHeights={[104, 110]} />
       )}
       <WorkoutSection />
+      {hasSaveFailed && (
+        <Notice
+          tone="warning"
+          message="Couldn't save your settings for next time. Free up some space on your phone."
+        />
+      )}
       <SectionHeader title="Appearance" />
       <ChipGroup
         accessibilityLabel="Appearance"

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { ApiError } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
@@ -22,14 +22,24 @@ const DEFAULT_REMINDER_TIME = '18:00';
 
 function ReminderNotice(): ReactNode {
   const { systemUi } = useServices();
-  const { time, setTime, changeError, isBlocked } = useReminder();
+  const { time, setTime, changeError, clearChangeError, isBlocked } = useReminder();
+
+  // The provider outlives this screen, so the error would show again on the next visit.
+  const onUnmount = useEffectEvent(clearChangeError);
+  useEffect(() => () => onUnmount(), []);
+
+  function openSystemSettings(): Promise<void> {
+    clearChangeError();
+    return systemUi.openSettings();
+  }
+
   if (changeError instanceof NotificationsDeniedError) {
     return (
       <Notice
         tone="warning"
         icon={BellOff}
         message="Notifications are off for Tallyfive. Allow them in your phone's settings."
-        action={{ label: 'Open', onPress: systemUi.openSettings }}
+        action={{ label: 'Open', onPress: openSystemSettings }}
       />
     );
   }

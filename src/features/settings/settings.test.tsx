@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import type { FakeUserFields } from '@test/api/fakeStore';
 import { createTestDevice, type TestDevice } from '@test/createTestDevice';
-import { flushUpdates, pressButton, pressControl, renderApp, typeText } from '@test/renderApp';
+import {
+  advanceTime,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from '@test/renderApp';
 
 let device: TestDevice;
 
@@ -74,6 +81,22 @@ describe('preferences', () => {
     expect(screen.getByRole('switch', { name: 'Voice' })).not.toBeChecked();
   });
 
+  test('a change that cannot be stored applies with a warning', async () => {
+    await openSettings();
+    jest.spyOn(device.services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+    await pressControl('radio', 'Dark');
+    expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+    expect(screen.getByText(/Couldn't save your settings/)).toBeOnTheScreen();
+  });
+
+  test('the warning goes once a change is stored', async () => {
+    await openSettings();
+    jest.spyOn(device.services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+    await pressControl('radio', 'Dark');
+    await pressControl('radio', 'Light');
+    expect(screen.queryByText(/Couldn't save your settings/)).toBeNull();
+  });
+
   test('stored format version 1 opens whole', async () => {
     await device.services.storage.setItem(
       'preferences',
@@ -118,6 +141,24 @@ describe('reminder', () => {
     await pressControl('switch', 'Daily reminder');
     expect(getReminderSwitch()).not.toBeChecked();
     expect(screen.getByRole('alert')).toHaveTextContent(/wasn't changed/);
+  });
+
+  test('shows no error of an earlier visit', async () => {
+    await openSettings();
+    await device.setOnline(false);
+    await pressControl('switch', 'Daily reminder');
+    await pressButton('Back');
+    await pressButton('Settings');
+    expect(screen.queryByText(/wasn't changed/)).toBeNull();
+  });
+
+  test("drops the denial's message once the system settings are opened", async () => {
+    device.services.reminders.requestPermission.mockResolvedValue(false);
+    await openSettings();
+    await pressControl('switch', 'Daily reminder');
+    await pressButton('Open');
+    expect(device.services.systemUi.openSettings).toHaveBeenCalled();
+    expect(screen.queryByText(/Notifications are off/)).toBeNull();
   });
 
   test('returns to the saved time when the server is unreachable', async () => {
@@ -174,6 +215,17 @@ describe('signing out', () => {
     await openSettings({ reminderTime: '18:00' });
     await signOut();
     expect(device.services.reminders.cancel).toHaveBeenCalled();
+  });
+
+  test('drops a reminder change that waits behind a hanging request', async () => {
+    await openSettings({ reminderTime: '18:00' });
+    device.api.holdReplies('*');
+    await typeText('Reminder time', '07:00');
+    await typeText('Reminder time', '07:30');
+    await signOut();
+    device.services.reminders.schedule.mockClear();
+    await advanceTime(10_000);
+    expect(device.services.reminders.schedule).not.toHaveBeenCalled();
   });
 });
 
