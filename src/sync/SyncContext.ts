@@ -5,6 +5,7 @@ import type { Sync } from './loadSync';
 
 export const SyncContext = createContext<Sync | null>(null);
 export const TodayContext = createContext<LocalDate | null>(null);
+export const TimeZoneContext = createContext<string | null>(null);
 
 export function useSync(): Sync {
   const sync = use(SyncContext);
@@ -17,4 +18,11 @@ export function useToday(): LocalDate {
   const today = use(TodayContext);
   if (today === null) throw new Error('useToday requires an enclosing SyncProvider.');
   return today;
+}
+
+/** Returns the device's time zone, and renders again when it changes. */
+export function useTimeZone(): string {
+  const timeZone = use(TimeZoneContext);
+  if (timeZone === null) throw new Error('useTimeZone requires an enclosing SyncProvider.');
+  return timeZone;
 }

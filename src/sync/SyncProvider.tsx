@@ -6,7 +6,7 @@ import type { Clock } from '@/services/services';
 import { useServices } from '@/services/ServicesContext';
 
 import { loadSync, type Sync, type SyncOptions } from './loadSync';
-import { SyncContext, TodayContext } from './SyncContext';
+import { SyncContext, TimeZoneContext, TodayContext } from './SyncContext';
 import { useOwnDataPrefetch, useSyncTriggers } from './useBackgroundSync';
 import { useClockValue } from './useClockValue';
 
@@ -15,12 +15,15 @@ const readTimeZone = (clock: Clock) => clock.getTimeZone();
 
 function LoadedSyncProvider({ sync, children }: PropsWithChildren<{ sync: Sync }>): ReactNode {
   const today = useClockValue(readToday);
-  useSyncTriggers(sync, today, useClockValue(readTimeZone));
+  const timeZone = useClockValue(readTimeZone);
+  useSyncTriggers(sync, today, timeZone);
   useOwnDataPrefetch(sync, today);
   return (
     <QueryClientProvider client={sync.queryClient}>
       <SyncContext value={sync}>
-        <TodayContext value={today}>{children}</TodayContext>
+        <TimeZoneContext value={timeZone}>
+          <TodayContext value={today}>{children}</TodayContext>
+        </TimeZoneContext>
       </SyncContext>
     </QueryClientProvider>
   );

@@ -38,7 +38,7 @@ async function replaceCachedMilestone(
   milestone: Milestone,
 ): Promise<void> {
   const filter = { queryKey: ownKeys.milestones };
-  // A reply that is on its way may predate the change.
+  // A reply in flight may predate the change.
   await queryClient.cancelQueries(filter);
   queryClient.setQueryData(ownKeys.milestones, (milestones) =>
     milestones?.map((cached) => (cached.id === milestone.id ? milestone : cached)),

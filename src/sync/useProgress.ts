@@ -1,5 +1,5 @@
 import type { DailyProgress } from '@rules/days';
-import { getCurrentStreak } from '@rules/streaks';
+import type { EarnedPoints } from '@rules/points';
 import { useQuery } from '@tanstack/react-query';
 
 import type { NewSession, Progress } from '@/api/types';
@@ -12,10 +12,10 @@ import { getVisibleData, type QueryResult } from './queryResult';
 import { useSync, useToday } from './SyncContext';
 import { useUnsentSessions } from './useLocalSessions';
 
-interface SessionOutcome extends Omit<Earnings, 'progress'> {
+interface SessionOutcome {
   /** The session's day, with the session counted. */
   dailyRecord: DailyProgress;
-  currentStreak: number;
+  pointsEntries: EarnedPoints[];
 }
 
 /** Returns a teammate's progress, or the user's own for today with pending sessions counted. */
@@ -53,15 +53,13 @@ export function usePendingEarnings(): Earnings | undefined {
 export function useSessionOutcome(session: NewSession): SessionOutcome | undefined {
   const serverProgress = useServerProgress();
   const unsentSessions = useUnsentSessions();
-  const today = useToday();
   if (!serverProgress) return undefined;
 
   const otherSessions = excludeKnownIds(listPending(unsentSessions), [session]);
   const previousProgress = applySessions(serverProgress, otherSessions).progress;
-  const { progress, pointsEntries, milestones } = applySessions(previousProgress, [session]);
+  const { progress, pointsEntries } = applySessions(previousProgress, [session]);
   const dailyRecord = progress.dailyRecords.find(
     ({ localDate }) => localDate === session.localDate,
   );
-  const currentStreak = getCurrentStreak(progress.streaks, today);
-  return dailyRecord && { dailyRecord, pointsEntries, milestones, currentStreak };
+  return dailyRecord && { dailyRecord, pointsEntries };
 }

@@ -17,7 +17,7 @@ import type { LocalDate } from '@rules/localDate';
 
 import { DaySessions } from './DaySessions';
 import { MonthCard } from './MonthCard';
-import { MonthFigures } from './MonthFigures';
+import { MonthStats } from './MonthStats';
 
 export function CalendarScreen(): ReactNode {
   const { haptics } = useServices();
@@ -53,7 +53,7 @@ export function CalendarScreen(): ReactNode {
         dailyRecords={month.data?.dailyRecords ?? []}
         onSelect={selectDate}
       >
-        {!hasLoadFailed && <MonthFigures dailyRecords={month.data?.dailyRecords} />}
+        {!hasLoadFailed && <MonthStats dailyRecords={month.data?.dailyRecords} />}
       </MonthCard>
       {month.data ? (
         <>

@@ -9,9 +9,8 @@ import { formatSpokenDuration } from '@/features/session/formatSpokenDuration';
 import { formatTimeOfDay } from '@/format/dates';
 import { formatCount, formatDuration } from '@/format/numbers';
 import type { LocalSession } from '@/sync/localSession';
+import { useTimeZone } from '@/sync/SyncContext';
 import { radii, useStyles, type Palette } from '@/theme';
-
-import { useTimeZone } from './useTimeZone';
 
 export function SessionRow({ session }: { session: LocalSession }): ReactNode {
   const styles = useStyles(createStyles);

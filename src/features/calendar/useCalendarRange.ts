@@ -1,10 +1,8 @@
-import { useToday } from '@/sync/SyncContext';
+import { useTimeZone, useToday } from '@/sync/SyncContext';
 import { useUnsentSessions } from '@/sync/useLocalSessions';
 import { useProfile } from '@/sync/useProfile';
 import { useOwnProgress } from '@/sync/useProgress';
 import { getLocalDate, type LocalDate } from '@rules/localDate';
-
-import { useTimeZone } from './useTimeZone';
 
 export interface CalendarRange {
   firstDate: LocalDate;

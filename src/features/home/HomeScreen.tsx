@@ -42,7 +42,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={refreshAll}
     >
       <GoalCard progress={progress.data} />
-      <SyncStatus hasFigures={progress.data !== undefined} />
+      <SyncStatus hasProgress={progress.data !== undefined} />
       {progress.data ? (
         <>
           <ProgressCards progress={progress.data} />

@@ -9,12 +9,12 @@ import { useIsOnline } from '@/sync/useIsOnline';
 import { useUnsentSessions } from '@/sync/useLocalSessions';
 
 interface SyncStatusProps {
-  /** Without figures, the message in their place already says that the phone is offline. */
-  hasFigures: boolean;
+  /** Without progress, `QueryFallback` already says that the phone is offline. */
+  hasProgress: boolean;
 }
 
 /** Shows what has not reached the server, or that the phone is offline. */
-export function SyncStatus({ hasFigures }: SyncStatusProps): ReactNode {
+export function SyncStatus({ hasProgress }: SyncStatusProps): ReactNode {
   const isOnline = useIsOnline();
   const sessions = useUnsentSessions();
   const failedSessions = sessions.filter(({ syncState }) => syncState === 'failed');
@@ -27,7 +27,7 @@ export function SyncStatus({ hasFigures }: SyncStatusProps): ReactNode {
           message={`${formatCount(pendingCount, 'workout')} saved, waiting to send`}
         />
       )}
-      {pendingCount === 0 && !isOnline && hasFigures && (
+      {pendingCount === 0 && !isOnline && hasProgress && (
         <Notice icon={CloudOff} message="You're offline. Workouts still count." />
       )}
       {failedSessions.map((session) => (

@@ -33,7 +33,7 @@ export function getProgressQuery(source: QuerySource, userId: string): UseQueryO
     async queryFn({ client }) {
       const progress = await api.getProgress(userId);
       const pendingSessions = listPending(queue.list());
-      // The server counts a pending session if the reply to it was lost or is on its way.
+      // The server counts a pending session if the reply to it was lost or is in flight.
       const confirmedSessions = pendingSessions.filter(({ id }) =>
         progress.sessionIds.includes(id),
       );

@@ -44,7 +44,7 @@ export async function reconcileProgress(
   pendingSessions: NewSession[],
   confirmedSessions: NewSession[],
 ): Promise<Progress> {
-  // A reply that is on its way may predate the sessions.
+  // A reply in flight may predate the sessions.
   if (confirmedSessions.length > 0) await queryClient.cancelQueries({ queryKey: ownKeys.history });
 
   const cachedProgress = queryClient.getQueryData(ownKeys.progress) ?? serverProgress;

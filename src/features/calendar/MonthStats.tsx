@@ -7,25 +7,25 @@ import { formatNumber } from '@/format/numbers';
 import { spacing, useStyles, type Palette } from '@/theme';
 import type { DailyProgress } from '@rules/days';
 
-interface MonthFiguresProps {
+interface MonthStatsProps {
   /** Undefined while the month is loading. */
   dailyRecords: readonly DailyProgress[] | undefined;
 }
 
-function formatFigure(count: number | undefined): string {
+function formatStat(count: number | undefined): string {
   return count === undefined ? '–' : formatNumber(count);
 }
 
-export function MonthFigures({ dailyRecords }: MonthFiguresProps): ReactNode {
+export function MonthStats({ dailyRecords }: MonthStatsProps): ReactNode {
   const styles = useStyles(createStyles);
   const goalDays = dailyRecords?.filter(({ goalMet }) => goalMet);
   return (
-    <View style={styles.figures}>
+    <View style={styles.stats}>
       <StatRow
         stats={[
-          { label: 'Check-ins', value: formatFigure(dailyRecords?.length) },
-          { label: 'Goal days', value: formatFigure(goalDays?.length) },
-          { label: 'Minutes', value: formatFigure(dailyRecords && sumMinutes(dailyRecords)) },
+          { label: 'Check-ins', value: formatStat(dailyRecords?.length) },
+          { label: 'Goal days', value: formatStat(goalDays?.length) },
+          { label: 'Minutes', value: formatStat(dailyRecords && sumMinutes(dailyRecords)) },
         ]}
       />
     </View>
@@ -34,7 +34,7 @@ export function MonthFigures({ dailyRecords }: MonthFiguresProps): ReactNode {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    figures: {
+    stats: {
       borderTopColor: palette.border,
       borderTopWidth: 1,
       marginHorizontal: spacing.md,
