@@ -206,6 +206,20 @@ describe('opening by itself', () => {
     expect(screen).toHavePathname('/');
   });
 
+  test('shows both of two due posters, the newer one first', async () => {
+    const { api, user, launchApp, saveUnsentSession } = createAccount();
+    api.addStreak(user, '2027-01-10', 2);
+    api.addStreak(user, YESTERDAY, 6);
+    await saveUnsentSession({ localDate: '2027-01-11' });
+    await saveUnsentSession();
+    await launchApp();
+
+    expect(await screen.findByLabelText(/^Poster: 7 days/)).toBeVisible();
+    await pressButton('Close');
+
+    expect(await screen.findByLabelText(/^Poster: 3 days/)).toBeVisible();
+  });
+
   test('waits until Home has focus', async () => {
     const { launchApp } = await saveSeventhDay();
     await launchApp('/calendar');
