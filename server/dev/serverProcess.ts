@@ -56,7 +56,7 @@ export function startProductionProcess(
   databaseUrl: string,
   smtpUrl: string,
 ): Promise<ServerProcess> {
-  return startServerProcess(['--enable-source-maps', 'dist/main.js'], {
+  return startServerProcess(['dist/main.js'], {
     ...productionVariables,
     DATABASE_URL: databaseUrl,
     SMTP_URL: smtpUrl,
