@@ -76,7 +76,9 @@ test('joining a team', async ({ phone, createUser, captureState, isSmall }) => {
   // Real guesses would also use up the limit of the IP address that all tests share.
   const problem = { status: 429, code: 'rateLimited', retryAfterSeconds: 80_000 };
   await failRequests(phone, '**/v1/invites/preview', problem);
-  await phone.pressButton('Try again');
+  await phone.pressButton('Enter another code');
+  await expect(phone.getField('Invite code')).toBeFocused();
+  await phone.getField('Invite code').fill(inviteCode);
   await expect(phone.getText(/^Too many tries/)).toBeVisible();
   await captureState('join-team-too-many-tries');
 

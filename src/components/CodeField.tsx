@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { CODE_LENGTH, normalizeCode } from '@rules/input';
@@ -14,6 +14,7 @@ interface CodeFieldProps
   /** Up to six ASCII digits. */
   value: string;
   onChange: (code: string) => void;
+  ref?: Ref<TextInput>;
 }
 
 /** Returns the code in typed or pasted `text`, which may be a whole message around it. */

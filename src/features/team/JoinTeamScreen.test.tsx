@@ -154,6 +154,15 @@ describe('refusals', () => {
   });
 });
 
+test('after an unknown code, the button clears the field and sends no second guess', async () => {
+  const { device } = await enterCode('999999');
+
+  await pressButton('Enter another code');
+
+  expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('');
+  expect(listRequestBodies(device, 'previewInvite')).toHaveLength(1);
+});
+
 describe('going back', () => {
   test('asks before discarding a typed code', async () => {
     await enterCode('0482');

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { hasErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
@@ -23,6 +23,7 @@ import { dismissToTeamTab, useDismissToTeamTab } from './teamNavigation';
 
 export function JoinTeamScreen(): ReactNode {
   const form = useJoinForm();
+  const codeInputRef = useRef<TextInput>(null);
   useDismissToTeamTab(form.hasJoined);
   const errorMessage = form.requestError && getErrorMessage(form.requestError);
   const refusalAdvice = getRefusalAdvice(form.requestError);
@@ -30,13 +31,23 @@ export function JoinTeamScreen(): ReactNode {
   // The team can fill up, or change its code, between the preview and the join.
   const preview = isRefused ? undefined : form.preview;
 
+  function clearCode(): void {
+    form.changeCode('');
+    codeInputRef.current?.focus();
+  }
+
   function renderAction(): ReactNode {
     if (preview) return <Button label="Join" isLoading={form.hasJoined} onPress={form.joinTeam} />;
     if (hasErrorCode(form.requestError, 'alreadyInTeam')) {
       return <Button label="Open my team" onPress={dismissToTeamTab} />;
     }
-    if (isRefused)
+    // Sending an unknown code again would only count towards the limit on guesses.
+    if (hasErrorCode(form.requestError, 'inviteCodeNotFound')) {
+      return <Button label="Enter another code" variant="secondary" onPress={clearCode} />;
+    }
+    if (isRefused) {
       return <Button label="Try again" variant="secondary" onPress={form.submitCode} />;
+    }
     return <Button label="Find team" isLoading={form.isPreviewLoading} onPress={form.submitCode} />;
   }
 
@@ -52,6 +63,7 @@ export function JoinTeamScreen(): ReactNode {
     >
       <View style={styles.field}>
         <CodeField
+          ref={codeInputRef}
           label="Invite code"
           value={form.code}
           error={isRefused ? errorMessage : form.inputError}

@@ -44,7 +44,7 @@ const adviceByErrorCode: Partial<Record<ApiErrorCode, Fact>> = {
   },
 };
 
-/** Returns what to do next if `error` is a refusal that a retry would only repeat. */
+/** Returns what to do next if `error` is the server's refusal to let the user join. */
 export function getRefusalAdvice(error: Error | null): Fact | undefined {
   return error instanceof ApiError ? adviceByErrorCode[error.code] : undefined;
 }
