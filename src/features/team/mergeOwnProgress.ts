@@ -20,6 +20,12 @@ function getUncountedSeconds(ownMember: TeamMember, progress: Progress, date: Lo
   return Math.max(0, summarizeProgress(progress, date).todayEffectiveSeconds - countedSeconds);
 }
 
+function sumMemberSeconds(members: readonly TeamMember[], date: LocalDate): number {
+  return members
+    .filter(({ localDate }) => localDate === date)
+    .reduce((sum, { todayEffectiveSeconds }) => sum + todayEffectiveSeconds, 0);
+}
+
 /**
  * Updates `team`, as last read from the server, with what this device knows better: the user's
  * pending sessions and the current date, both of which `progress` includes.
@@ -28,8 +34,9 @@ export function mergeOwnProgress(team: Team, progress: Progress | undefined): Di
   const ownMember = team.members.find(({ userId }) => userId === progress?.userId);
   if (!progress || !ownMember) return team;
   const today = progress.localDate;
-  if (today === team.localDate && getUncountedSeconds(ownMember, progress, today) === 0)
+  if (today === team.localDate && getUncountedSeconds(ownMember, progress, today) === 0) {
     return team;
+  }
 
   const members = team.members.map((member): TeamMember => {
     if (member === ownMember) return { ...member, ...summarizeProgress(progress, today) };
@@ -41,7 +48,9 @@ export function mergeOwnProgress(team: Team, progress: Progress | undefined): Di
     const countedMinutes =
       team.trend.find((day) => day.localDate === localDate)?.memberMinutes ?? 0;
     const uncountedMinutes = toWholeMinutes(getUncountedSeconds(ownMember, progress, localDate));
-    return { localDate, memberMinutes: countedMinutes + uncountedMinutes };
+    const rowMinutes = toWholeMinutes(sumMemberSeconds(members, localDate));
+    // Both are lower bounds: the first rounds down twice, the second omits members on other dates.
+    return { localDate, memberMinutes: Math.max(countedMinutes + uncountedMinutes, rowMinutes) };
   });
   return { ...team, localDate: today, todayMinMinutes: progress.todayMinMinutes, members, trend };
 }

@@ -105,6 +105,16 @@ describe('an own pending session', () => {
       expect(screen.getByLabelText(/Thu 0, Today 17$/)).toBeVisible();
     },
   );
+
+  test("is summed with the team's seconds before the trend rounds down", async () => {
+    const { device, api, owner, member } = createTeamFixture();
+    api.addSession(owner, { localDate: TODAY, effectiveSeconds: 645 });
+    await addPendingSession(device, member, { effectiveSeconds: 45 });
+
+    await renderApp(device, { user: member, path });
+
+    expect(screen.getByLabelText(/Thu 0, Today 11$/)).toBeVisible();
+  });
 });
 
 describe('relaunched offline', () => {
