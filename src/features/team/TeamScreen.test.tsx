@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { removeMember, setMinimum } from '@test/api/fakeTeams';
+import { addTeam, removeMember, setMinimum } from '@test/api/fakeTeams';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import {
   addPendingSession,
@@ -277,4 +277,15 @@ describe('after a removal by the owner', () => {
 
     expect(screen.getByRole('button', { name: 'Join with code' })).toBeVisible();
   });
+});
+
+test('follows a change of team that the user made on another phone', async () => {
+  const { device, api, team, member } = createTeamFixture();
+  await renderApp(device, { user: member, path });
+  removeMember(api.store, team, member);
+  addTeam(api.store, member, { name: 'Lunch Club' });
+
+  await advanceTime(30_000);
+
+  expect(await screen.findByText('Lunch Club')).toBeVisible();
 });

@@ -137,6 +137,18 @@ describe('removing a member', () => {
 
     expect(team.inviteCode).toBe(expectedCode);
   });
+
+  test('offers a new code when a retry follows a lost reply', async () => {
+    const { api } = await openSettings();
+    api.setFault('removeMember', 'lostReply');
+    await pressButton('Remove Maya');
+    await pressButton('Remove');
+    api.setFault('removeMember', null);
+
+    await pressButton('Remove');
+
+    expect(screen.getByRole('button', { name: 'Get a new code' })).toBeVisible();
+  });
 });
 
 describe('transferring ownership', () => {

@@ -39,15 +39,19 @@ interface TeamRequest<Input, Output> {
   reset: () => void;
 }
 
+function ignoreNotFound(error: unknown): null {
+  if (hasErrorCode(error, 'notFound')) return null;
+  throw error;
+}
+
+/** Reads the profile only if `cachedTeamId` is missing or no longer the user's team. */
 async function fetchOwnTeam(api: Api, cachedTeamId: string | undefined): Promise<Team | null> {
-  const teamId = cachedTeamId ?? (await api.getProfile()).teamId;
-  if (teamId === null) return null;
-  try {
-    return await api.getTeam(teamId);
-  } catch (error) {
-    if (hasErrorCode(error, 'notFound')) return null;
-    throw error;
+  if (cachedTeamId !== undefined) {
+    const team = await api.getTeam(cachedTeamId).catch(ignoreNotFound);
+    if (team) return team;
   }
+  const { teamId } = await api.getProfile();
+  return teamId === null ? null : api.getTeam(teamId).catch(ignoreNotFound);
 }
 
 /** Reads the user's team each time the screen gains focus, and polls it while the screen has it. */
@@ -115,7 +119,8 @@ async function executeCommand(sync: Sync, command: TeamCommand): Promise<Team | 
     case 'transferOwnership':
       return api.transferOwnership(command.teamId, command.memberId);
     case 'removeMember':
-      await api.removeMember(command.teamId, command.memberId);
+      // The member is already gone if they left meanwhile, or if an earlier reply was lost.
+      await api.removeMember(command.teamId, command.memberId).catch(ignoreNotFound);
       return api.getTeam(command.teamId);
   }
 }
