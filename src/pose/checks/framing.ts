@@ -1,5 +1,5 @@
 import { type Body, type BodySide, isConfident, type JointName } from '../body';
-import type { ExerciseDefinition } from '../exercises/exerciseDefinition';
+import type { CameraView, ExerciseDefinition } from '../exercises/exerciseDefinition';
 import type { Keypoint, PoseFrame } from '../poseFrame';
 import { type Prompt, prompts } from '../prompts';
 
@@ -24,13 +24,14 @@ function findJointFailure(frame: PoseFrame, joint: JointName, keypoint: Keypoint
   return isLegJoint ? prompts.legsHidden : prompts.armsHidden;
 }
 
-/** Returns why `body` does not count as in frame, or null when it does. */
+/** Returns why `body` does not count as in frame when seen in `seenView`, or null. */
 export function findFramingFailure(
   definition: ExerciseDefinition,
   frame: PoseFrame,
   body: Body,
+  seenView: CameraView,
 ): Prompt | null {
-  const { measuredJoints, supportingJoints, cameraView } = definition;
+  const { measuredJoints, supportingJoints } = definition;
   const listFailures = (side: BodySide, joints: readonly JointName[]): Prompt[] =>
     joints.flatMap((joint) => findJointFailure(frame, joint, side[joint]) ?? []);
 
@@ -38,7 +39,7 @@ export function findFramingFailure(
   if (measuredFailure) return measuredFailure;
 
   const requiredJoints = [...measuredJoints, ...supportingJoints];
-  const requiredSides = cameraView === 'side' ? [body.near] : [body.near, body.far];
+  const requiredSides = seenView === 'side' ? [body.near] : [body.near, body.far];
   const failures = requiredSides.flatMap((side) => listFailures(side, requiredJoints));
   const requiredCount = requiredSides.length * requiredJoints.length;
   const seenFraction = (requiredCount - failures.length) / requiredCount;

@@ -52,6 +52,12 @@ test.each<[string, Exercise, Scene]>([
   expect(getHintText(exercise, scene)).toBeUndefined();
 });
 
+test('asks for a turn when standing side-on hides the far limbs of a front view', () => {
+  const scene = hideKeypoints(standSideOn(1000), LEFT_LIMB_INDICES);
+
+  expect(getHintText('jumpingJack', scene)).toBe('Face the camera');
+});
+
 test('refuses four of six required joints', () => {
   const scene = hideKeypoints(standSideOn(1000), [...KNEE_INDICES, ...ANKLE_INDICES]);
 

@@ -1,7 +1,7 @@
 import { type Body, getBody } from '../body';
 import type { ExerciseDefinition } from '../exercises/exerciseDefinition';
 import type { PoseFrame } from '../poseFrame';
-import { prompts } from '../prompts';
+import { type Prompt, prompts } from '../prompts';
 import { findViewFailure, updateViewEstimate, type ViewEstimate } from './cameraView';
 import { type Check, hasFailedFor, hasPassedFor, updateCheck } from './check';
 import { findFramingFailure } from './framing';
@@ -26,6 +26,26 @@ export interface Observation {
   view: ViewEstimate | null;
 }
 
+interface BodyJudgement extends Pick<Observation, 'view'> {
+  framingFailure: Prompt | null;
+  viewFailure: Prompt | null;
+}
+
+function judgeBody(
+  definition: ExerciseDefinition,
+  frame: PoseFrame,
+  body: Body,
+  view: ViewEstimate,
+): BodyJudgement {
+  const viewFailure = findViewFailure(definition.cameraView, view.widthRatio);
+  // Standing side-on hides the far limbs. That calls for a turn, not for an out-of-frame prompt.
+  const seenView = viewFailure ? 'side' : definition.cameraView;
+  const framingFailure = findFramingFailure(definition, frame, body, seenView);
+  return framingFailure
+    ? { framingFailure, viewFailure: null, view: null }
+    : { framingFailure, viewFailure, view };
+}
+
 export function observeFrame(
   definition: ExerciseDefinition,
   previous: Observation | null,
@@ -36,11 +56,15 @@ export function observeFrame(
   const elapsedMs = previous === null ? 0 : Math.max(0, timestampMs - previous.timestampMs);
 
   const body = frame.keypoints && getBody(frame.keypoints, definition.measuredJoints);
-  const framingFailure = body ? findFramingFailure(definition, frame, body) : prompts.nobody;
+  const { framingFailure, viewFailure, view } = body
+    ? judgeBody(
+        definition,
+        frame,
+        body,
+        updateViewEstimate(previous?.view ?? null, body, elapsedMs),
+      )
+    : { framingFailure: prompts.nobody, viewFailure: null, view: null };
   const lightFailure = frame.meanLuma >= MIN_MEAN_LUMA ? null : prompts.tooDark;
-  const view =
-    body && !framingFailure ? updateViewEstimate(previous?.view ?? null, body, elapsedMs) : null;
-  const viewFailure = view && findViewFailure(definition.cameraView, view.widthRatio);
   const angleFailure = frame.isDeviceUpright ? viewFailure : prompts.phoneNotUpright;
   const isPassing = !framingFailure && !lightFailure && !angleFailure;
   const isObserved = isPassing && previous?.body && elapsedMs <= MAX_OBSERVED_GAP_MS;

@@ -2,13 +2,16 @@ import type { Body } from '../body';
 import type { Observation } from '../checks/observation';
 import type { HoldDefinition } from '../exercises/exerciseDefinition';
 import { type Prompt, prompts } from '../prompts';
-import { MAX_GLITCH_MS, type MovementResult } from './movement';
+import type { MovementResult } from './movement';
 
 /**
  * A push-up passes through a plank, and a squat through a wall sit, for up to 1.5 s. A position
  * becomes a hold once it has lasted this long, and is then credited from its beginning.
  */
 const MIN_HOLD_MS = 2000;
+
+/** One misjudged frame. The bottom of a quick push-up lasts longer, and must end the hold. */
+const MAX_GLITCH_MS = 450;
 
 export interface HoldTimer {
   /** How long the position has been held, across glitches. */

@@ -1,8 +1,5 @@
 import type { Prompt } from '../prompts';
 
-/** A shorter break is a tracking glitch: nobody leaves the frame and returns so quickly. */
-export const MAX_GLITCH_MS = 450;
-
 /** What the rep counter or the hold timer makes of one frame. */
 export interface MovementResult {
   earnedMs: number;

@@ -8,7 +8,7 @@ const MIN_REP_TRAVEL_DEGREES = 20;
 /** A smaller movement is fidgeting, and gets "Keep moving" instead of the exercise's cue. */
 const MIN_CUED_TRAVEL_DEGREES = 12;
 
-/** The two thresholds can be only 5° apart, so the way back has a minimum of its own. */
+/** The two thresholds can be a few degrees apart, so the way back has a minimum of its own. */
 const MIN_RETURN_DEGREES = 15;
 
 /** One movement out of the start position and back. */

@@ -2,11 +2,14 @@ import type { Body } from '../body';
 import type { Observation } from '../checks/observation';
 import type { RepDefinition } from '../exercises/exerciseDefinition';
 import { type Prompt, prompts } from '../prompts';
-import { MAX_GLITCH_MS, type MovementResult } from './movement';
+import type { MovementResult } from './movement';
 import { advanceAttempt, type AttemptStep, type RepAttempt } from './repAttempt';
 
 /** Time counts from a completed rep until this long after the last one. */
 const REP_CREDIT_MS = 4000;
+
+/** A shorter break is a tracking glitch: nobody leaves the frame and returns so quickly. */
+const MAX_GLITCH_MS = 800;
 
 /** After this long without an attempt, its cue gives way to "Keep moving". */
 const CUE_LIFETIME_MS = 3000;

@@ -30,9 +30,9 @@ export const chairDip: RepDefinition = {
     },
   ],
   measures: [getNearElbowDegrees],
-  startThreshold: 145,
-  // Elbows that flare towards the camera look straighter: a moderate dip reads about 135°.
-  rangeThreshold: 140,
+  startThreshold: 147,
+  // Elbows that flare towards the camera look straighter: a moderate dip reads up to 142°.
+  rangeThreshold: 145,
   endPosition: [shoulderDropRule],
   rangeCue: goLowerCue,
   returnCue: straightenArmsCue,

@@ -17,7 +17,7 @@ export const squat: RepDefinition = {
   framesPerSecond: 5,
   posture: [chestUpRule],
   measures: [getSeenKneeDegrees],
-  startThreshold: 145,
+  startThreshold: 140,
   rangeThreshold: 110,
   endPosition: [
     hipDropRule,
