@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { CODE_LENGTH, normalizeCode } from '@rules/input';
 
-import { spacing, usePalette } from '@/theme';
+import { radii, spacing, usePalette } from '@/theme';
 
 import { Field, type FieldProps } from './Field';
 import { getInputBoxStyle } from './inputBoxStyle';
@@ -83,7 +83,13 @@ export function CodeField({
 
 const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: spacing.xs },
-  box: { alignItems: 'center', flex: 1, justifyContent: 'center', minHeight: 60 },
+  box: {
+    alignItems: 'center',
+    borderRadius: radii.sm,
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: 60,
+  },
   // iOS sends no touches to a view with an opacity under 0.01. The opacity also hides the caret,
   // whereas `caretHidden` would remove the Paste menu.
   input: { ...StyleSheet.absoluteFill, color: 'transparent', opacity: 0.02 },

@@ -1,10 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { Icon } from './Icon';
+import { InlineError } from './InlineError';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -30,12 +29,7 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <View role="alert" accessible style={styles.error}>
-          <Icon source={CircleAlert} size={18} color="error" />
-          <Text variant="label" color="error" style={styles.errorText}>
-            {error}
-          </Text>
-        </View>
+        <InlineError role="alert" message={error} />
       ) : (
         hint !== undefined && (
           <Text variant="caption" color="textSecondary">
@@ -49,6 +43,4 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  error: { flexDirection: 'row', gap: spacing.xs },
-  errorText: { flex: 1 },
 });

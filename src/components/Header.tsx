@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { useIsShortScreen } from './screenSize';
 import { Text } from './Text';
 
 /** A longer title, such as a team's name, is set smaller so that it fits two lines at 320 points. */
@@ -22,19 +23,21 @@ interface HeaderProps {
 }
 
 export function Header({ title, overline, onBack, trailing, isCompact }: HeaderProps): ReactNode {
+  // The header does not scroll away, so larger text in it takes room from the content.
+  const maxFontScale = useIsShortScreen() ? 1 : 1.3;
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={onBack} />}
       <View style={styles.text}>
         {overline !== undefined && (
-          <Text variant="section" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          <Text variant="section" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
             {overline}
           </Text>
         )}
         <Text
           role="heading"
           variant={isCompact || title.length > MAX_LARGE_TITLE_LENGTH ? 'metric' : 'screenTitle'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={maxFontScale}
           numberOfLines={2}
         >
           {title}
@@ -50,10 +53,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.sm,
-    minHeight: layout.minTouchSize + spacing.xs + spacing.sm,
-    paddingBottom: spacing.sm,
+    minHeight: layout.minTouchSize + spacing.xs,
     paddingHorizontal: layout.gutter,
-    paddingTop: spacing.xs,
+    paddingVertical: spacing.xxs,
   },
   text: { flex: 1 },
 });

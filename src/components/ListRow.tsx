@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '@/theme';
 
 import { Icon } from './Icon';
+import { useHasLargeText } from './screenSize';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,6 +14,7 @@ interface ListRowProps {
   titleColor?: ColorName;
   /** A string is set as a caption. */
   subtitle?: ReactNode;
+  /** A decoration, which gives its room to large text. */
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Makes the row one button, and adds a chevron. */
@@ -30,9 +32,10 @@ export function ListRow({
   onPress,
   accessibilityLabel,
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <View style={styles.text}>
         <Text variant="bodyStrong" color={titleColor}>
           {title}

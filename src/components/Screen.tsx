@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, spacing, useStyles, type Palette } from '@/theme';
 
+import { Fade } from './Fade';
 import { getTabBarClearance } from './tabBarLayout';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -13,7 +14,7 @@ interface ScreenProps {
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   hasTabBar?: boolean;
-  /** False when `children` is a virtualised list, which then applies the bottom inset itself. */
+  /** False when `children` is a virtualised list, which then applies its own padding and inset. */
   isScrollable?: boolean;
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
@@ -42,23 +43,27 @@ export function Screen({
     >
       <View style={[styles.column, { paddingTop: insets.top }]}>
         {header}
-        {isScrollable ? (
-          <ScrollView
-            // Lets a hardware keyboard scroll content that has no control of its own.
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            showsVerticalScrollIndicator={false}
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: footer ? spacing.xs : bottomPadding },
-            ]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        <View style={styles.body}>
+          {isScrollable ? (
+            <ScrollView
+              // Lets a hardware keyboard scroll content that has no control of its own.
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              showsVerticalScrollIndicator={false}
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: footer ? spacing.md : bottomPadding },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          <Fade edge="top" style={styles.headerFade} />
+          {isScrollable && footer && <Fade edge="bottom" style={styles.footerFade} />}
+        </View>
         {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
@@ -69,6 +74,14 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     screen: { backgroundColor: palette.screen, flex: 1 },
     column: { alignSelf: 'center', flex: 1, maxWidth: layout.maxContentWidth, width: '100%' },
-    content: { flexGrow: 1, gap: layout.cardGap, paddingHorizontal: layout.gutter },
+    body: { flex: 1 },
+    content: {
+      flexGrow: 1,
+      gap: layout.cardGap,
+      paddingHorizontal: layout.gutter,
+      paddingTop: layout.cardGap,
+    },
+    headerFade: { height: layout.cardGap, position: 'absolute', top: 0, width: '100%' },
+    footerFade: { bottom: 0, height: spacing.xl, position: 'absolute', width: '100%' },
     footer: { gap: spacing.xs, paddingHorizontal: layout.gutter, paddingTop: spacing.xs },
   });

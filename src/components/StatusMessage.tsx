@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
+import { useHasLargeText } from './screenSize';
 import { Text } from './Text';
 
 interface StatusMessageProps {
-  /** An `Illustration` or an exercise figure. */
+  /** An `Illustration` or an exercise figure. It gives its room to large text. */
   drawing: ReactNode;
   title: string;
   message: string;
@@ -21,9 +22,10 @@ export function StatusMessage({
   message,
   children,
 }: StatusMessageProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.container}>
-      {drawing}
+      {!hasLargeText && drawing}
       <View style={styles.group}>
         <Text role="heading" variant="metric" isCentered>
           {title}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, radii, spacing, tabBarColors } from '@/theme';
 
+import { Fade } from './Fade';
 import type { IconSource } from './Icon';
 import { getTabBarOffset } from './tabBarLayout';
 import { Text } from './Text';
@@ -12,6 +13,9 @@ import { Touchable } from './Touchable';
 
 /** In a narrower tab, "Calendar" does not fit beside its icon, so the label goes under it. */
 const MIN_INLINE_TAB_WIDTH = 104;
+
+/** Hides scrolled content beside and under the capsule, and dissolves it just above. */
+const BACKDROP_OPACITIES = [1, 1, 1, 1, 0.96, 0.7, 0];
 
 export interface Tab {
   label: string;
@@ -35,7 +39,12 @@ export function TabBar({ tabs, selectedIndex, onSelect }: TabBarProps): ReactNod
     transform: [{ translateX: indicatorIndex.get() * tabWidth }],
   }));
   return (
-    <View style={[styles.container, { bottom: getTabBarOffset(insets.bottom) }]}>
+    <View
+      // Stays a native view, so that it takes the touches of the controls that it hides.
+      collapsable={false}
+      style={[styles.container, { paddingBottom: getTabBarOffset(insets.bottom) }]}
+    >
+      <Fade edge="bottom" opacities={BACKDROP_OPACITIES} style={styles.backdrop} />
       <View style={styles.capsule}>
         <View
           role="tablist"
@@ -75,11 +84,12 @@ export function TabBar({ tabs, selectedIndex, onSelect }: TabBarProps): ReactNod
 const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
-    left: layout.tabBarMargin,
-    pointerEvents: 'box-none',
+    bottom: 0,
+    paddingHorizontal: layout.tabBarMargin,
     position: 'absolute',
-    right: layout.tabBarMargin,
+    width: '100%',
   },
+  backdrop: { ...StyleSheet.absoluteFill, top: -spacing.lg },
   capsule: {
     backgroundColor: tabBarColors.capsule,
     borderColor: tabBarColors.capsuleBorder,

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { textStyles, usePalette, type ColorName, type TextVariant } from '@/theme';
+import { MAX_FONT_SCALE, textStyles, usePalette, type ColorName, type TextVariant } from '@/theme';
 
 /** Text grows with the system setting up to this size, so that a word still fits a 320-point line. */
 const MAX_SCALED_FONT_SIZE = 42;
-const MAX_FONT_SCALE = 2;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

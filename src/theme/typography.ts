@@ -31,6 +31,9 @@ function createTextStyle(
   return { fontSize, lineHeight, fontFamily: fontFamilies[weight], letterSpacing };
 }
 
+/** The largest factor by which the system's text size enlarges any text. */
+export const MAX_FONT_SCALE = 2;
+
 export const textStyles = {
   timer: createTextStyle(124, 130, 800, -4),
   counter: createTextStyle(88, 92, 800, -3),

@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/Card';
 import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
+import { useContentWidth, useFontScale, useIsShortScreen } from '@/components/screenSize';
 import { TallyMark } from '@/components/TallyMark';
 import { Text } from '@/components/Text';
-import { layout, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 const FEATURED_EXERCISES = ['jumpingJack', 'squat', 'highKnees', 'lunge'] as const;
-/** On a narrower screen "Every rep counted." would wrap at the hero size. */
-const MIN_HERO_TEXT_WIDTH = 375;
+/** The width of "Every rep counted." at the hero size. */
+const HERO_TEXT_WIDTH = 340;
 
 export function SignInHero(): ReactNode {
-  const { width } = useSafeAreaFrame();
-  const isNarrow = width < MIN_HERO_TEXT_WIDTH;
-  const headlineVariant = isNarrow ? 'screenTitle' : 'hero';
-  const rowWidth = Math.min(width, layout.maxContentWidth) - 2 * (layout.gutter + spacing.xs);
+  const contentWidth = useContentWidth();
+  const isShortScreen = useIsShortScreen();
+  const headlineVariant = contentWidth >= HERO_TEXT_WIDTH * useFontScale() ? 'hero' : 'screenTitle';
+  const rowWidth = contentWidth - 2 * spacing.xs;
   return (
     <View style={styles.hero}>
       <TallyMark width={76} />
@@ -26,10 +26,10 @@ export function SignInHero(): ReactNode {
           Every rep counted.
         </Text>
       </Text>
-      <Text variant={isNarrow ? 'callout' : 'body'} color="textSecondary">
+      <Text color="textSecondary">
         Tallyfive counts your workout with your camera. The video never leaves your phone.
       </Text>
-      {!isNarrow && (
+      {!isShortScreen && (
         <Card variant="hero" style={styles.figures}>
           {FEATURED_EXERCISES.map((exercise) => (
             <ExerciseFigure

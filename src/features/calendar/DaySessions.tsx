@@ -11,20 +11,20 @@ import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/format/dates';
+import { formatGoalProgress } from '@/format/goals';
 import type { LocalSession } from '@/sync/localSession';
 import { useToday } from '@/sync/SyncContext';
 import { spacing } from '@/theme';
-import { toWholeMinutes, type DailyProgress } from '@rules/days';
+import { type DailyProgress } from '@rules/days';
 import type { LocalDate } from '@rules/localDate';
 
 import { FailedSessionCard } from './FailedSessionCard';
 import { SessionRow } from './SessionRow';
 
 function DayMinutes({ record }: { record: DailyProgress }): ReactNode {
-  const minutes = `${toWholeMinutes(record.effectiveSeconds)} of ${record.minApplied} min`;
   return (
     <Text variant="caption" color={record.goalMet ? 'success' : 'textSecondary'}>
-      {minutes}
+      {formatGoalProgress(record.effectiveSeconds, record.minApplied)}
     </Text>
   );
 }

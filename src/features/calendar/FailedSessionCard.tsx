@@ -1,13 +1,12 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
-import { Icon } from '@/components/Icon';
+import { InlineError } from '@/components/InlineError';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
 import { formatDate } from '@/format/dates';
 import type { LocalSession } from '@/sync/localSession';
 import { useSync } from '@/sync/SyncContext';
@@ -29,12 +28,9 @@ export function FailedSessionCard({ session }: { session: LocalSession }): React
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <Icon source={CircleAlert} size={18} color="error" />
-        <Text variant="label" color="error" style={styles.cell}>
-          {`This workout from ${formatDate(session.localDate, 'short')} couldn't be sent, so it doesn't count yet.`}
-        </Text>
-      </View>
+      <InlineError
+        message={`This workout from ${formatDate(session.localDate, 'short')} couldn't be sent, so it doesn't count yet.`}
+      />
       <SessionRow session={session} />
       {hasStorageError && (
         <Notice
@@ -42,20 +38,14 @@ export function FailedSessionCard({ session }: { session: LocalSession }): React
           message="That didn't work. Free up some space on your phone and try again."
         />
       )}
-      <View style={styles.row}>
-        <Button
-          label="Retry"
-          variant="secondary"
-          onPress={() => changeQueue(retrySession)}
-          style={styles.cell}
-        />
+      <ButtonRow>
+        <Button label="Retry" variant="secondary" onPress={() => changeQueue(retrySession)} />
         <Button
           label="Delete"
           variant="plainDestructive"
           onPress={() => setIsConfirmingDeletion(true)}
-          style={styles.cell}
         />
-      </View>
+      </ButtonRow>
       {isConfirmingDeletion && (
         <ConfirmationSheet
           title="Delete this workout?"
@@ -72,6 +62,4 @@ export function FailedSessionCard({ session }: { session: LocalSession }): React
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs },
-  row: { flexDirection: 'row', gap: spacing.xs },
-  cell: { flex: 1 },
 });

@@ -2,14 +2,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
+import { useContentWidth } from '@/components/screenSize';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/format/dates';
 import { getMonth, getMonthRange } from '@/sync/merge/month';
-import { layout, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import type { DailyProgress } from '@rules/days';
 import type { LocalDate } from '@rules/localDate';
 
@@ -35,7 +35,7 @@ export function MonthCard({
   children,
 }: MonthCardProps): ReactNode {
   const range = useCalendarRange();
-  const screenWidth = Math.min(useSafeAreaFrame().width, layout.maxContentWidth);
+  const contentWidth = useContentWidth();
   const month = getMonth(selectedDate);
 
   function canStep(step: MonthStep): boolean {
@@ -58,7 +58,13 @@ export function MonthCard({
           isDisabled={!canStep(-1)}
           onPress={() => selectAdjacentMonth(-1)}
         />
-        <Text role="heading" variant="cardTitle" isCentered style={styles.title}>
+        <Text
+          role="heading"
+          variant="cardTitle"
+          maxFontSizeMultiplier={1.3}
+          isCentered
+          style={styles.title}
+        >
           {formatDate(selectedDate, 'month')}
         </Text>
         <IconButton
@@ -74,7 +80,7 @@ export function MonthCard({
           selectedDate={selectedDate}
           range={range}
           dailyRecords={dailyRecords}
-          width={screenWidth - 2 * (layout.gutter + GRID_MARGIN)}
+          width={contentWidth - 2 * GRID_MARGIN}
           onSelect={onSelect}
         />
       </MonthSwipeArea>

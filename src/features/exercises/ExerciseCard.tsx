@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/Card';
 import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
 import { IconButton } from '@/components/IconButton';
+import { useIsNarrowScreen } from '@/components/screenSize';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 
@@ -15,11 +15,8 @@ import type { ExerciseGuide } from './exerciseGuides';
 
 const modeLabels = { reps: 'Reps', hold: 'Hold' };
 
-/** On a narrower screen, a card has room for one tag and a smaller figure. */
-const MIN_REGULAR_SCREEN_WIDTH = 360;
-
 export function ExerciseCard({ guide }: { guide: ExerciseGuide }): ReactNode {
-  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const { exercise, name } = guide;
   const tags = [equipmentLabels[guide.equipment], modeLabels[guide.mode]];
   return (

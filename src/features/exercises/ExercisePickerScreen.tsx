@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup, type ChipOption } from '@/components/ChipGroup';
 import { Header } from '@/components/Header';
 import { navigateBack } from '@/components/navigateBack';
 import { Screen } from '@/components/Screen';
+import { useHasLargeText } from '@/components/screenSize';
 import { layout } from '@/theme';
 
 import { equipmentLabels } from './equipmentLabels';
@@ -20,13 +21,9 @@ const filterOptions: ChipOption<EquipmentFilter>[] = [
   { value: 'chair', label: equipmentLabels.chair },
 ];
 
-/** Above this text size, most names and tags would wrap in a half-width card. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
 export function ExercisePickerScreen(): ReactNode {
   const [filter, setFilter] = useState<EquipmentFilter>('all');
-  const { fontScale } = useWindowDimensions();
-  const cellWidth = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
+  const cellWidth = useHasLargeText() ? '100%' : '50%';
   const guides = Object.values(exerciseGuides).filter(
     ({ equipment }) => filter === 'all' || equipment === filter,
   );

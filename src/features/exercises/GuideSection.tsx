@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon, type IconSource } from '@/components/Icon';
+import { useFontScale } from '@/components/screenSize';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { spacing, textStyles, type ColorName } from '@/theme';
@@ -15,13 +16,14 @@ interface GuideSectionProps {
 }
 
 export function GuideSection({ title, items, icon, iconColor }: GuideSectionProps): ReactNode {
+  const lineHeight = textStyles.callout.lineHeight * useFontScale();
   return (
     <>
       <SectionHeader title={title} />
       <Card>
         {items.map((item) => (
           <View key={item} style={styles.item}>
-            <View style={styles.marker}>
+            <View style={[styles.marker, { height: lineHeight }]}>
               <Icon source={icon} color={iconColor} />
             </View>
             <Text variant="callout" style={styles.text}>
@@ -36,6 +38,6 @@ export function GuideSection({ title, items, icon, iconColor }: GuideSectionProp
 
 const styles = StyleSheet.create({
   item: { flexDirection: 'row', gap: spacing.sm },
-  marker: { height: textStyles.callout.lineHeight, justifyContent: 'center' },
+  marker: { justifyContent: 'center' },
   text: { flex: 1 },
 });

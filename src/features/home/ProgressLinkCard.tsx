@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { useFontScale } from '@/components/screenSize';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 
@@ -28,7 +29,7 @@ export function ProgressLinkCard({
   onPress,
   children,
 }: ProgressLinkCardProps): ReactNode {
-  const flexBasis = MIN_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_WIDTH * useFontScale();
   return (
     <Card aria-label={accessibilityLabel} onPress={onPress} style={[styles.card, { flexBasis }]}>
       <View style={styles.titleRow}>

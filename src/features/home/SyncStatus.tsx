@@ -1,5 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/Notice';
@@ -28,7 +29,7 @@ export function SyncStatus({ hasProgress }: SyncStatusProps): ReactNode {
         />
       )}
       {pendingCount === 0 && !isOnline && hasProgress && (
-        <Notice icon={CloudOff} message="You're offline. Workouts still count." />
+        <Notice icon={WifiOff} message="You're offline. Workouts still count." />
       )}
       {failedSessions.map((session) => (
         <FailedSessionCard key={session.id} session={session} />

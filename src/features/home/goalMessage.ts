@@ -1,6 +1,5 @@
 import type { Progress } from '@/api/types';
-import { formatCount } from '@/format/numbers';
-import { toWholeMinutes } from '@rules/days';
+import { formatGoalRemainder } from '@/format/goals';
 import { pointsByReason } from '@rules/points';
 import { MIN_EFFECTIVE_SECONDS } from '@rules/sessionLimits';
 
@@ -9,8 +8,8 @@ export function getGoalMessage(progress: Progress): string {
   const { bestStreak, currentStreak, status, todayEffectiveSeconds, todayMinMinutes } = progress;
   if (status === 'goalMet') return `Goal met, +${pointsByReason.goalDay} points earned`;
   if (status === 'trained') {
-    const remainingMinutes = todayMinMinutes - toWholeMinutes(todayEffectiveSeconds);
-    return `${formatCount(remainingMinutes, 'more minute')} for +${pointsByReason.goalDay} points`;
+    const remainder = formatGoalRemainder(todayEffectiveSeconds, todayMinMinutes);
+    return `${remainder} for +${pointsByReason.goalDay} points`;
   }
   if (currentStreak > 0) return `Keep your ${currentStreak}-day streak going`;
   if (bestStreak > 0) return 'A new streak starts today';

@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: spacing.xs,
     marginHorizontal: layout.gutter,
+    marginTop: layout.cardGap,
   },
   card: {
     backgroundColor: posterColors.background,

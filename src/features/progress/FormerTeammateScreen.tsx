@@ -16,7 +16,7 @@ export function FormerTeammateScreen({ title }: { title: string }): ReactNode {
       <StatusMessage
         drawing={<Illustration icon={UserX} />}
         title="No longer teammates"
-        message="Progress and points are only shared within a team."
+        message="Only people in the same team can see each other's progress and points."
       >
         <Button label="Go to Team" onPress={() => router.dismissTo('/team')} />
       </StatusMessage>

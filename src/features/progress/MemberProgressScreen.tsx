@@ -9,6 +9,8 @@ import { navigateBack } from '@/components/navigateBack';
 import { Screen } from '@/components/Screen';
 import { StatRow } from '@/components/StatRow';
 import { QueryFallback } from '@/features/loading/QueryFallback';
+import { StaleDataNotice } from '@/features/loading/StaleDataNotice';
+import { useRefreshAll } from '@/features/loading/useRefreshAll';
 import { formatNumber } from '@/format/numbers';
 import { useSync } from '@/sync/SyncContext';
 import { useProgress } from '@/sync/useProgress';
@@ -17,9 +19,7 @@ import { FormerTeammateScreen } from './FormerTeammateScreen';
 import { MilestonesSection } from './MilestonesSection';
 import { RecentMinutesSection } from './RecentMinutesSection';
 import { RecentPointsSection } from './RecentPointsSection';
-import { StaleDataNotice } from './StaleDataNotice';
 import { TierBadgeRow } from './TierBadgeRow';
-import { useRefreshAll } from './useRefreshAll';
 
 function SummaryCard({ progress }: { progress: Progress }): ReactNode {
   return (

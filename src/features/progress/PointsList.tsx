@@ -10,6 +10,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useRefreshControl } from '@/components/useRefreshControl';
+import { StaleDataNotice } from '@/features/loading/StaleDataNotice';
 import { formatRelativeDate } from '@/format/dates';
 import { formatNumber } from '@/format/numbers';
 import type { LedgerEntry } from '@/sync/merge/points';
@@ -19,7 +20,6 @@ import { layout, spacing } from '@/theme';
 
 import { groupBy } from './groupBy';
 import { PointsRow } from './PointsRow';
-import { StaleDataNotice } from './StaleDataNotice';
 
 interface TotalCardProps {
   totalPoints: number;
@@ -108,7 +108,7 @@ export function PointsList({ query, entries, ...totalCardProps }: PointsListProp
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: layout.gutter },
+  content: { paddingHorizontal: layout.gutter, paddingTop: layout.cardGap },
   section: { gap: layout.cardGap, paddingBottom: layout.cardGap },
   total: { flex: 1 },
   totalCard: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },

@@ -54,7 +54,7 @@ describe('with two drafts', () => {
     await renderTwoDrafts();
 
     await pressButton('Discard');
-    await pressButton('Discard session');
+    await pressButton('Discard workout');
 
     expect(screen.getByText(/^Wall sit/i)).toBeVisible();
   });

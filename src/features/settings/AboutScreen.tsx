@@ -6,8 +6,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/Card';
+import { FactList, type Fact } from '@/components/FactList';
 import { Header } from '@/components/Header';
-import { IconTile } from '@/components/IconTile';
 import { Illustration } from '@/components/Illustration';
 import { ListRow } from '@/components/ListRow';
 import { navigateBack } from '@/components/navigateBack';
@@ -15,7 +15,7 @@ import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StatusMessage } from '@/components/StatusMessage';
 
-const privacyFacts = [
+const privacyFacts: Fact[] = [
   {
     icon: Hash,
     title: 'Only numbers are sent',
@@ -53,11 +53,7 @@ export function AboutScreen(): ReactNode {
         title="Video stays on your phone"
         message="Each camera picture is checked and dropped at once. Nothing is recorded."
       />
-      <Card variant="list">
-        {privacyFacts.map(({ icon, ...fact }) => (
-          <ListRow key={fact.title} leading={<IconTile icon={icon} />} {...fact} />
-        ))}
-      </Card>
+      <FactList facts={privacyFacts} />
       <SectionHeader title="Credits" />
       <Card variant="list">
         {credits.map((credit) => (

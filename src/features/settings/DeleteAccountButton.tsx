@@ -26,7 +26,7 @@ function DeleteAccountSheet({ onCancel }: { onCancel: () => void }): ReactNode {
   return (
     <ConfirmationSheet
       title="Delete your account?"
-      message={`Your sessions, streak, points and posters will be erased${isInTeam ? ", and you'll leave your team" : ''}. This can't be undone.`}
+      message={`Your workouts, streak, points and posters will be erased${isInTeam ? ", and you'll leave your team" : ''}. This can't be undone.`}
       confirmLabel="Delete everything"
       cancelLabel="Keep my account"
       error={errorMessage}

@@ -31,7 +31,7 @@ export function ProfileSection({ profile }: { profile: Profile }): ReactNode {
       <UnsavedChangesGuard
         hasChanges={hasChanges}
         title="Discard your new name?"
-        message="You changed your name but did not save it."
+        message="You changed your name but haven't saved it."
       />
     </>
   );

@@ -70,7 +70,7 @@ export function WorkoutSection(): ReactNode {
         <SwitchRow
           icon={Volume2}
           title="Voice"
-          subtitle="Counts and prompts, out loud"
+          subtitle="Speaks counts and prompts"
           isOn={isVoiceEnabled}
           onChange={(isOn) => updatePreferences({ isVoiceEnabled: isOn })}
         />

@@ -7,6 +7,7 @@ import { Keyboard } from 'react-native';
 import { hasErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
 import { Button } from '@/components/Button';
+import { FactList, type Fact } from '@/components/FactList';
 import { Header } from '@/components/Header';
 import { navigateBack } from '@/components/navigateBack';
 import { Notice } from '@/components/Notice';
@@ -17,7 +18,6 @@ import { useServices } from '@/services/ServicesContext';
 import { DEFAULT_DAILY_MIN_MINUTES } from '@rules/minimum';
 import { pointsByReason } from '@rules/points';
 
-import { FactList, type Fact } from './FactList';
 import { TeamFields } from './form/TeamFields';
 import { useTeamForm } from './form/useTeamForm';
 import { TeamCreatedScreen } from './TeamCreatedScreen';

@@ -5,6 +5,7 @@ import { hasErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
 import { Button } from '@/components/Button';
 import { CodeField } from '@/components/CodeField';
+import { FactList } from '@/components/FactList';
 import { Header } from '@/components/Header';
 import { Illustration } from '@/components/Illustration';
 import { navigateBack } from '@/components/navigateBack';
@@ -15,7 +16,6 @@ import { StatusMessage } from '@/components/StatusMessage';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { spacing } from '@/theme';
 
-import { FactList } from './FactList';
 import { codeLocationFact, getRefusalAdvice, privacyFacts } from './join/joinFacts';
 import { TeamPreviewCard } from './join/TeamPreviewCard';
 import { useJoinForm } from './join/useJoinForm';

@@ -1,10 +1,10 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
-import { layout, radii, spacing, useStyles, type Palette } from '@/theme';
+import { useContentWidth } from '@/components/screenSize';
+import { radii, spacing, useStyles, type Palette } from '@/theme';
 import { MAX_TEAM_MEMBERS } from '@rules/teams';
 
 const MAX_SLOT_SIZE = 56;
@@ -17,7 +17,7 @@ interface MemberSlotsProps {
 /** A decorative row of five circles across a card: the members, then the vacancies. */
 export function MemberSlots({ memberCount, renderMember }: MemberSlotsProps): ReactNode {
   const styles = useStyles(createStyles);
-  const cardContentWidth = useSafeAreaFrame().width - 2 * (layout.gutter + spacing.md);
+  const cardContentWidth = useContentWidth() - 2 * spacing.md;
   const size = Math.min(
     MAX_SLOT_SIZE,
     Math.floor(cardContentWidth / MAX_TEAM_MEMBERS) - spacing.xxs,

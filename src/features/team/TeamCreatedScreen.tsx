@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 
 import type { Team } from '@/api/types';
 import { Button } from '@/components/Button';
+import { FactList, type Fact } from '@/components/FactList';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useAnnouncement } from '@/components/useAnnouncement';
 
-import { FactList, type Fact } from './FactList';
 import { InviteFriendsCard } from './invite/InviteFriendsCard';
 import { NextMinimumNotice } from './NextMinimumNotice';
 import { dismissToTeamTab } from './teamNavigation';

@@ -1,14 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonVariant } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { spacing } from '@/theme';
+
+/** Fits "Join with code" on one line. */
+const MIN_BUTTON_WIDTH = 138;
 
 /** The two ways into a team, side by side where they fit. */
 export function TeamEntryButtons({ createVariant }: { createVariant: ButtonVariant }): ReactNode {
   return (
-    <View style={styles.row}>
+    <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH}>
       <Button
         label="Create team"
         variant={createVariant}
@@ -21,11 +25,10 @@ export function TeamEntryButtons({ createVariant }: { createVariant: ButtonVaria
         onPress={() => router.navigate('/join-team')}
         style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  button: { flexGrow: 1 },
+  button: { paddingHorizontal: spacing.sm },
 });

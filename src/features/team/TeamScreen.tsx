@@ -7,8 +7,8 @@ import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { QueryFallback } from '@/features/loading/QueryFallback';
-import { StaleDataNotice } from '@/features/progress/StaleDataNotice';
-import { useRefreshAll } from '@/features/progress/useRefreshAll';
+import { StaleDataNotice } from '@/features/loading/StaleDataNotice';
+import { useRefreshAll } from '@/features/loading/useRefreshAll';
 import { useSync } from '@/sync/SyncContext';
 
 import { FormerTeamMessage } from './overview/FormerTeamMessage';

@@ -10,7 +10,7 @@ test.each([
   [33 / 35, '94% of goals met · 95% for Diamond'],
   [1, '100% of goals met · Top tier'],
 ])('formats the goal rate %d as "%s"', (goalRate, expectedText) => {
-  expect(formatGoalRate(goalRate).replaceAll('\u00A0', ' ')).toBe(expectedText);
+  expect(formatGoalRate(goalRate, ' · ')).toBe(expectedText);
 });
 
 test.each([

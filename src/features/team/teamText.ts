@@ -26,13 +26,12 @@ function formatPercentage(fraction: number): string {
   return `${Math.floor(fraction * 100)}%`;
 }
 
-export function formatGoalRate(goalRate: number): string {
+export function formatGoalRate(goalRate: number, separator: string): string {
   const next = getNextTeamTier(goalRate);
   const target = next
     ? `${formatPercentage(next.minGoalRate)} for ${tierNames[next.tier]}`
     : 'Top tier';
-  // No-break spaces make a narrow screen wrap before `target`, not inside it.
-  return `${formatPercentage(goalRate)} of goals met · ${target.replaceAll(' ', '\u00A0')}`;
+  return `${formatPercentage(goalRate)} of goals met${separator}${target}`;
 }
 
 /** Returns how a member's date differs from the viewer's, or null if it does not. */

@@ -42,7 +42,7 @@ export function CameraFacts({ guide }: { guide: ExerciseGuide }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  row: { columnGap: spacing.xs, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   fact: { alignItems: 'center', flexGrow: 1 },
   title: { marginTop: spacing.xxs },
 });

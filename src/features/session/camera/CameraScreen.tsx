@@ -5,15 +5,16 @@ import { useStore } from 'zustand';
 import { Header } from '@/components/Header';
 import { navigateBack } from '@/components/navigateBack';
 import { Screen } from '@/components/Screen';
+import { useIsShortScreen } from '@/components/screenSize';
 import { exerciseGuides } from '@/features/exercises/exerciseGuides';
 import type { SessionStatus } from '@/pose/session/sessionTypes';
+import { spacing } from '@/theme';
 
 import type { SessionStore } from '../sessionStore';
 import { SetupControls } from '../setup/SetupControls';
 import { SetupOverlay } from '../setup/SetupOverlay';
 import { isSetupPhase } from '../setup/setupStatus';
 import type { DailyGoal } from '../useDailyGoal';
-import { useIsShortScreen } from '../useIsShortScreen';
 import { VoiceSwitch } from '../voice/VoiceSwitch';
 import { CountingEdge } from '../workout/CountingEdge';
 import { LeaveGuard } from '../workout/LeaveGuard';
@@ -62,7 +63,11 @@ export function CameraScreen({ store, status, camera, goal }: CameraScreenProps)
     <>
       <Screen isScrollable={false} header={header} footer={footer}>
         <View style={styles.viewport}>
-          {camera.hasPermission && <CameraPicture store={store} status={status} camera={camera} />}
+          <View style={styles.picture}>
+            {camera.hasPermission && (
+              <CameraPicture store={store} status={status} camera={camera} />
+            )}
+          </View>
           {overlay}
         </View>
       </Screen>
@@ -74,4 +79,6 @@ export function CameraScreen({ store, status, camera, goal }: CameraScreenProps)
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, justifyContent: 'center' },
+  // The gap keeps a two-line hint under the framing outline.
+  picture: { ...StyleSheet.absoluteFill, bottom: spacing.sm },
 });

@@ -13,7 +13,7 @@ import { createSkeletonPaths } from './skeletonPaths';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** As fractions of the frame. Wide enough for a person lying down, and clear of the hint below. */
-const OUTLINE_BOUNDS = { x: 0.05, y: 0.04, width: 0.9, height: 0.82 };
+const OUTLINE_BOUNDS = { x: 0.05, y: 0.05, width: 0.9, height: 0.8 };
 
 interface PoseOverlayProps {
   store: SessionStore;

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconSource } from '@/components/Icon';
+import { useIsShortScreen } from '@/components/screenSize';
 import { Text } from '@/components/Text';
 import type { SessionStatus, TrafficLight } from '@/pose/session/sessionTypes';
 import { radii, spacing, usePalette, type ColorName } from '@/theme';
 
 import { promptIcons } from '../promptIcons';
-import { useIsShortScreen } from '../useIsShortScreen';
 
 interface LightAppearance {
   fill: ColorName;
@@ -44,7 +44,7 @@ function CheckLight({ label, icon, state }: CheckLightProps): ReactNode {
     >
       <Icon
         source={appearance.icon ?? icon}
-        size={isShortScreen ? 24 : 38}
+        size={isShortScreen ? 24 : 36}
         color={appearance.content}
         strokeWidth={2.8}
       />

@@ -3,13 +3,14 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import type { SessionStatus } from '@/pose/session/sessionTypes';
 
-import { ButtonRow } from '../ButtonRow';
 import type { Camera } from '../camera/useCamera';
 import type { SessionStore } from '../sessionStore';
+import { cameraProblems } from './cameraProblems';
 import { CheckLights } from './CheckLights';
 
 function CameraSwitch({ camera }: { camera: Camera }): ReactNode {
@@ -30,9 +31,11 @@ interface SetupControlsProps {
 
 export function SetupControls({ status, camera, dispatch }: SetupControlsProps): ReactNode {
   const isCameraReady = camera.status === 'ready';
+  const problem = cameraProblems[camera.status];
   return (
     <>
       {isCameraReady && <CheckLights status={status} />}
+      {problem && <Button label={problem.actionLabel} onPress={camera[problem.action]} />}
       <ButtonRow trailing={camera.hasPermission && <CameraSwitch camera={camera} />}>
         <Button
           label="Begin"

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Fade } from '@/components/Fade';
 import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
 import { Illustration } from '@/components/Illustration';
+import { useIsShortScreen } from '@/components/screenSize';
 import { StatusMessage } from '@/components/StatusMessage';
 import { Text } from '@/components/Text';
 import { exerciseGuides } from '@/features/exercises/exerciseGuides';
@@ -13,7 +14,6 @@ import type { Exercise } from '@rules/exercises';
 
 import { Scrim } from '../camera/Scrim';
 import type { Camera } from '../camera/useCamera';
-import { useIsShortScreen } from '../useIsShortScreen';
 import { cameraProblems } from './cameraProblems';
 import { Countdown } from './Countdown';
 
@@ -52,7 +52,11 @@ export function SetupOverlay({ exercise, status, camera }: SetupOverlayProps): R
     return (
       <>
         <Scrim edge="bottom" style={styles.hint}>
-          <Text variant={isShortScreen ? 'metric' : 'screenTitle'} isCentered>
+          <Text
+            variant={isShortScreen ? 'metric' : 'screenTitle'}
+            isCentered
+            allowFontScaling={false}
+          >
             {getHint(status)}
           </Text>
         </Scrim>
@@ -63,18 +67,19 @@ export function SetupOverlay({ exercise, status, camera }: SetupOverlayProps): R
 
   const problem = cameraProblems[camera.status];
   return (
-    <ScrollView style={styles.cover} contentContainerStyle={styles.coverContent}>
-      {camera.status === 'modelLoading' && <LoadingMessage exercise={exercise} />}
-      {problem && (
-        <StatusMessage
-          drawing={<Illustration icon={problem.icon} />}
-          title={problem.title}
-          message={problem.message}
-        >
-          <Button label={problem.actionLabel} onPress={camera[problem.action]} />
-        </StatusMessage>
-      )}
-    </ScrollView>
+    <View style={styles.cover}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.coverContent}>
+        {camera.status === 'modelLoading' && <LoadingMessage exercise={exercise} />}
+        {problem && (
+          <StatusMessage
+            drawing={<Illustration icon={problem.icon} />}
+            title={problem.title}
+            message={problem.message}
+          />
+        )}
+      </ScrollView>
+      <Fade edge="bottom" style={styles.coverFade} />
+    </View>
   );
 }
 
@@ -83,4 +88,5 @@ const createStyles = (palette: Palette) =>
     hint: { paddingHorizontal: spacing.xxxl },
     cover: { ...StyleSheet.absoluteFill, backgroundColor: palette.screen },
     coverContent: { flexGrow: 1, paddingHorizontal: layout.gutter },
+    coverFade: { height: spacing.md, marginTop: -spacing.md },
   });

@@ -40,7 +40,7 @@ export const cameraProblems: Readonly<Record<CameraStatus, CameraProblem | null>
   noCamera: {
     icon: VideoOff,
     title: 'No camera found',
-    message: "We can't find a camera on this side of your phone. The other side may have one.",
+    message: "There's none on this side of your phone, but the other side may have one.",
     actionLabel: 'Try the other camera',
     action: 'switchFacing',
   },
@@ -54,7 +54,7 @@ export const cameraProblems: Readonly<Record<CameraStatus, CameraProblem | null>
   modelFailed: {
     icon: PersonStanding,
     title: "Counting didn't start",
-    message: "We couldn't get ready to follow your movement. Closing other apps can help.",
+    message: 'Your phone may be busy. Close some other apps, then try again.',
     actionLabel: 'Try again',
     action: 'retry',
   },

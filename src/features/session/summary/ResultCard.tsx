@@ -6,27 +6,26 @@ import type { NewSession } from '@/api/types';
 import { Card } from '@/components/Card';
 import { Pill } from '@/components/Pill';
 import { ProgressRing } from '@/components/ProgressRing';
+import { useIsShortScreen } from '@/components/screenSize';
 import { Text } from '@/components/Text';
-import { formatCount, formatDuration } from '@/format/numbers';
+import { formatGoalProgress, formatGoalRemainder } from '@/format/goals';
+import { formatCount, formatDuration, formatSpokenDuration } from '@/format/numbers';
 import { useToday } from '@/sync/SyncContext';
-import { toWholeMinutes, type DailyProgress } from '@rules/days';
+import { type DailyProgress } from '@rules/days';
 import { MIN_EFFECTIVE_SECONDS } from '@rules/sessionLimits';
 
 import { FittedNumber } from '../FittedNumber';
-import { formatSpokenDuration } from '../formatSpokenDuration';
-import { useIsShortScreen } from '../useIsShortScreen';
 
 function GoalStatus({ dailyRecord }: { dailyRecord: DailyProgress }): ReactNode {
   const { localDate, effectiveSeconds, minApplied, goalMet } = dailyRecord;
   const goalName = localDate === useToday() ? "Today's goal" : "That day's goal";
-  const minutes = toWholeMinutes(effectiveSeconds);
-  const progressText = `${minutes} of ${minApplied} min`;
   if (goalMet) {
+    const progressText = formatGoalProgress(effectiveSeconds, minApplied);
     return <Pill tone="success" icon={Check} label={`${goalName} met · ${progressText}`} />;
   }
   return (
     <Text variant="calloutStrong" isCentered>
-      {formatCount(minApplied - minutes, 'more minute')} for {goalName.toLowerCase()}
+      {formatGoalRemainder(effectiveSeconds, minApplied)} for {goalName.toLowerCase()}
     </Text>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { NewSession } from '@/api/types';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
@@ -11,7 +12,6 @@ import { useServices } from '@/services/ServicesContext';
 import { useSync } from '@/sync/SyncContext';
 import { MIN_EFFECTIVE_SECONDS } from '@rules/sessionLimits';
 
-import { ButtonRow } from '../ButtonRow';
 import { useLeaveGuard } from '../useLeaveGuard';
 
 interface SummaryActionsProps {
@@ -77,7 +77,7 @@ export function SummaryActions({ session, canSave, onKeepGoing }: SummaryActions
       {hasSaveFailed && (
         <Notice
           tone="error"
-          message="Couldn't save, but your session is still here. Free up some space and try again."
+          message="Couldn't save, but your workout is still here. Free up some space and try again."
         />
       )}
       {canSave ? (
@@ -102,9 +102,9 @@ export function SummaryActions({ session, canSave, onKeepGoing }: SummaryActions
       )}
       {isConfirmingDiscard && !isBusy && (
         <ConfirmationSheet
-          title="Discard this session?"
+          title="Discard this workout?"
           message={`Your ${formatDuration(session.effectiveSeconds)} won't count towards your goal or streak. You can't get it back.`}
-          confirmLabel="Discard session"
+          confirmLabel="Discard workout"
           cancelLabel="Keep it"
           onConfirm={discardAndLeave}
           onCancel={() => setIsConfirmingDiscard(false)}

@@ -167,7 +167,7 @@ describe('Discard', () => {
     const { user, relaunchApp } = await renderSummary(40);
 
     await pressButton('Discard');
-    await pressButton('Discard session');
+    await pressButton('Discard workout');
     await relaunchApp();
 
     expect(screen).toHavePathname('/');
@@ -179,7 +179,7 @@ describe('Discard', () => {
 
     await goBack();
 
-    expect(screen.getByText('Discard this session?')).toBeVisible();
+    expect(screen.getByText('Discard this workout?')).toBeVisible();
     expect(screen).toHavePathname('/session/plank');
   });
 });

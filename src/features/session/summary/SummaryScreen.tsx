@@ -21,7 +21,7 @@ import { SummaryActions } from './SummaryActions';
 
 const titlesByEnding = {
   finished: 'Nice work',
-  timeLimit: 'What a session',
+  timeLimit: 'What a workout',
   restored: 'Welcome back',
 };
 
@@ -52,9 +52,9 @@ export function SummaryScreen({ session, ending, onKeepGoing }: SummaryScreenPro
       footer={<SummaryActions session={session} canSave={canSave} onKeepGoing={onKeepGoing} />}
     >
       {ending === 'restored' && (
-        <Notice icon={History} message="The app closed, but we kept your session." />
+        <Notice icon={History} message="The app closed, but we kept your workout." />
       )}
-      {ending === 'timeLimit' && <Notice message="Sessions end after 4 hours." />}
+      {ending === 'timeLimit' && <Notice message="Workouts end after 4 hours." />}
       <ResultCard session={session} dailyRecord={outcome?.dailyRecord} />
       <SessionStats session={session} pointsEntries={outcome?.pointsEntries ?? []} />
       <SectionHeader title="Prompts" />

@@ -1,7 +1,7 @@
+import { formatSpokenDuration } from '@/format/numbers';
 import type { SessionEvent } from '@/pose/session/sessionTypes';
 import type { HapticPattern } from '@/services/services';
 
-import { formatSpokenDuration } from '../formatSpokenDuration';
 import type { SpeechPriority } from './createVoice';
 
 /** What the user hears and feels. */
@@ -42,7 +42,7 @@ export function getEventCue(event: SessionEvent): Cue {
       };
     case 'timeLimitReached':
       return {
-        text: "That's four hours. Session finished.",
+        text: "That's four hours. Workout finished.",
         priority: 'announcement',
         haptic: 'success',
       };

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconSource } from '@/components/Icon';
+import { useIsShortScreen } from '@/components/screenSize';
 import { Text } from '@/components/Text';
 import { layout, radii, spacing, usePalette, type ColorName } from '@/theme';
-
-import { useIsShortScreen } from '../useIsShortScreen';
 
 const colorsByTone = {
   warning: { fill: 'warning', content: 'onWarning' },

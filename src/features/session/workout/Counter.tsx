@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { formatCount, formatDuration } from '@/format/numbers';
+import { formatCount, formatDuration, formatSpokenDuration } from '@/format/numbers';
 import { spacing } from '@/theme';
 
 import { FittedNumber } from '../FittedNumber';
-import { formatSpokenDuration } from '../formatSpokenDuration';
 import { Pop } from '../Pop';
 
 /** The room that the unit takes beside the number. */
-const UNIT_WIDTH = 66;
+const UNIT_WIDTH = 72;
 
 interface CounterProps {
   /** Null for a hold, which shows `heldSeconds` instead. */
@@ -37,7 +36,7 @@ export function Counter({ reps, heldSeconds, maxWidth }: CounterProps): ReactNod
       aria-label={description}
       style={[styles.counter, reps === null && styles.twoLineUnit]}
     >
-      <Pop trigger={reps ?? 0} peakScale={1.14}>
+      <Pop trigger={reps ?? 0} peakScale={1.1}>
         <FittedNumber value={value} variant="counter" maxWidth={maxWidth - UNIT_WIDTH} />
       </Pop>
       <Text variant="timerLabel" maxFontSizeMultiplier={1.1}>
@@ -48,6 +47,6 @@ export function Counter({ reps, heldSeconds, maxWidth }: CounterProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  counter: { alignItems: 'baseline', flexDirection: 'row', gap: spacing.xxs },
+  counter: { alignItems: 'baseline', flexDirection: 'row', gap: spacing.xs },
   twoLineUnit: { alignItems: 'center' },
 });

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useIsShortScreen } from '@/components/screenSize';
 import { Text } from '@/components/Text';
-import { formatDuration } from '@/format/numbers';
+import { formatDuration, formatSpokenDuration } from '@/format/numbers';
 import { spacing } from '@/theme';
 
 import { FittedNumber } from '../FittedNumber';
-import { formatSpokenDuration } from '../formatSpokenDuration';
-import { useIsShortScreen } from '../useIsShortScreen';
 
 interface EffectiveTimerProps {
   effectiveSeconds: number;

@@ -103,12 +103,12 @@ describe('the back gesture', () => {
 
     await goBack();
 
-    expect(screen.getByText('Leave this session?')).toBeVisible();
+    expect(screen.getByText('Leave this workout?')).toBeVisible();
     expectPauseAt40Seconds();
   });
 
   test.each([
-    ['Finish session', 'Nice work'],
+    ['Finish workout', 'Nice work'],
     ['Keep going', 'In frame'],
   ])('offers "%s"', async (answer, expectedText) => {
     await renderPlankOf40Seconds();
@@ -123,7 +123,7 @@ describe('the back gesture', () => {
     const { relaunchApp } = await renderPlankOf40Seconds();
     await goBack();
 
-    await pressButton('Discard session');
+    await pressButton('Discard workout');
     expect(screen).toHavePathname('/');
 
     await relaunchApp();

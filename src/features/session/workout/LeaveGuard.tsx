@@ -42,21 +42,21 @@ export function LeaveGuard({ store, effectiveSeconds }: LeaveGuardProps): ReactN
   if (identity === null || !isSheetOpen) return null;
   const canSave = effectiveSeconds >= MIN_EFFECTIVE_SECONDS;
   return (
-    <Sheet title="Leave this session?" onClose={() => setIsSheetOpen(false)}>
+    <Sheet title="Leave this workout?" onClose={() => setIsSheetOpen(false)}>
       <Text color="textSecondary">
         {canSave
-          ? `Your ${formatDuration(effectiveSeconds)} isn't saved yet. Finish the session to save it.`
+          ? `Your ${formatDuration(effectiveSeconds)} isn't saved yet. Finish the workout to save it.`
           : `You need ${MIN_EFFECTIVE_SECONDS} seconds of effective time to save. If you leave now, nothing is kept.`}
       </Text>
       <View style={styles.actions}>
-        {canSave && <Button label="Finish session" onPress={() => closeSheetWith('finish')} />}
+        {canSave && <Button label="Finish workout" onPress={() => closeSheetWith('finish')} />}
         <Button
           label="Keep going"
           variant={canSave ? 'secondary' : 'primary'}
           onPress={() => closeSheetWith('resume')}
         />
         <Button
-          label="Discard session"
+          label="Discard workout"
           variant="plainDestructive"
           onPress={() => discardSession(identity.id)}
         />

@@ -4,8 +4,8 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 
-import { ButtonRow } from '../ButtonRow';
 import type { SessionStore } from '../sessionStore';
 
 interface WorkoutControlsProps {

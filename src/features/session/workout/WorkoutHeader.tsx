@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { formatDuration } from '@/format/numbers';
+import { formatDuration, formatSpokenDuration } from '@/format/numbers';
 import { layout, spacing } from '@/theme';
 
-import { formatSpokenDuration } from '../formatSpokenDuration';
 import { VoiceSwitch } from '../voice/VoiceSwitch';
 
 interface WorkoutHeaderProps {

@@ -2,10 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
@@ -32,23 +33,17 @@ export function InviteFriendsCard({ team }: { team: DisplayedTeam }): ReactNode 
         Invite up to four friends.
       </Text>
       {error !== null && <Notice tone="error" message={error} />}
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           label={isCopied ? 'Copied' : 'Copy'}
           accessibilityLabel={isCopied ? 'Copied' : 'Copy code'}
           icon={isCopied ? Check : Copy}
           variant="secondary"
           onPress={copyCode}
-          style={[styles.action, styles.copyAction]}
+          style={styles.copyAction}
         />
-        <Button
-          label="Share"
-          accessibilityLabel="Share code"
-          icon={Share}
-          onPress={shareCode}
-          style={styles.action}
-        />
-      </View>
+        <Button label="Share" accessibilityLabel="Share code" icon={Share} onPress={shareCode} />
+      </ButtonRow>
     </Card>
   );
 }
@@ -56,7 +51,5 @@ export function InviteFriendsCard({ team }: { team: DisplayedTeam }): ReactNode 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     card: { gap: spacing.md },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-    action: { flexGrow: 1, minWidth: '48%' },
     copyAction: { backgroundColor: palette.heroTrack },
   });

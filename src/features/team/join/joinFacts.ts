@@ -7,8 +7,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 
 import { ApiError, type ApiErrorCode } from '@/api/ApiError';
-
-import type { Fact } from '../FactList';
+import type { Fact } from '@/components/FactList';
 
 export const codeLocationFact: Fact = {
   icon: KeyRound,

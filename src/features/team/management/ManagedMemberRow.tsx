@@ -1,6 +1,7 @@
 import Crown from 'lucide-react-native/icons/crown';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { TeamMember } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
@@ -9,6 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { Pill } from '@/components/Pill';
 import { formatDate } from '@/format/dates';
 import { useServices } from '@/services/ServicesContext';
+import { spacing } from '@/theme';
 import { getLocalDate } from '@rules/localDate';
 
 interface ManagedMemberRowProps {
@@ -29,15 +31,22 @@ export function ManagedMemberRow({ member, onRemove }: ManagedMemberRowProps): R
         member.isOwner ? (
           <Pill label="Owner" tone="accent" icon={Crown} />
         ) : (
-          <IconButton
-            icon={UserRoundMinus}
-            accessibilityLabel={`Remove ${member.displayName}`}
-            variant="plain"
-            color="textSecondary"
-            onPress={onRemove}
-          />
+          <View style={styles.removeButton}>
+            <IconButton
+              icon={UserRoundMinus}
+              accessibilityLabel={`Remove ${member.displayName}`}
+              variant="plain"
+              color="textSecondary"
+              onPress={onRemove}
+            />
+          </View>
         )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch area reaches into the padding, so that the row is as high as the owner's.
+  removeButton: { margin: -spacing.xs },
+});

@@ -5,22 +5,19 @@ import Clock from 'lucide-react-native/icons/clock';
 import Crown from 'lucide-react-native/icons/crown';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import type { TeamMember } from '@/api/types';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Pill, type PillProps } from '@/components/Pill';
+import { useHasLargeText, useIsNarrowScreen } from '@/components/screenSize';
 import { Text } from '@/components/Text';
 import { formatCount, formatNumber } from '@/format/numbers';
 import { radii, spacing, useStyles, type Palette } from '@/theme';
 import { toWholeMinutes, type DayStatus } from '@rules/days';
 
 import { MemberAvatar } from '../MemberAvatar';
-
-/** On a narrower screen, at a font scale of 1, a status beside the name would break its words. */
-const MIN_INLINE_STATUS_WIDTH = 360;
 
 const pillsByStatus: Record<DayStatus, PillProps> = {
   goalMet: { label: 'Goal met', tone: 'success', icon: Check },
@@ -37,8 +34,8 @@ interface MemberRowProps {
 
 export function MemberRow({ member, isViewer, note }: MemberRowProps): ReactNode {
   const styles = useStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
-  const isStatusInline = useSafeAreaFrame().width / fontScale >= MIN_INLINE_STATUS_WIDTH;
+  const isStatusInline = !useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
   const title = isViewer ? 'You' : member.displayName;
   const minutes = toWholeMinutes(member.todayEffectiveSeconds);
   const pill = pillsByStatus[member.status];
@@ -87,6 +84,8 @@ export function MemberRow({ member, isViewer, note }: MemberRowProps): ReactNode
             </Text>
           )}
           {!isStatusInline && <Pill {...pill} />}
+          {/* With large text the row has no avatar to carry the crown. */}
+          {member.isOwner && hasLargeText && <Pill label="Owner" tone="accent" icon={Crown} />}
         </View>
       }
       trailing={isStatusInline && <Pill {...pill} />}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BarChart, type Bar } from '@/components/BarChart';
 import { Card } from '@/components/Card';
+import { useIsNarrowScreen } from '@/components/screenSize';
 import { Text } from '@/components/Text';
 import { TierBadge } from '@/components/TierBadge';
 import { formatDate } from '@/format/dates';
@@ -19,6 +20,7 @@ interface TeamTrendCardProps {
 
 /** The team's tier above its minutes on each of the last seven days. */
 export function TeamTrendCard({ team, variant }: TeamTrendCardProps): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
   const bars = team.trend.map(({ localDate, memberMinutes }): Bar => {
     const isToday = localDate === team.localDate;
     return {
@@ -39,7 +41,7 @@ export function TeamTrendCard({ team, variant }: TeamTrendCardProps): ReactNode 
             {tierNames[team.tier]} team
           </Text>
           <Text variant="caption" color="textSecondary">
-            {formatGoalRate(team.goalRate)}
+            {formatGoalRate(team.goalRate, isNarrowScreen ? '\n' : ' · ')}
           </Text>
         </View>
       </View>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/Card';
-import type { IconSource } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { Card } from './Card';
+import type { IconSource } from './Icon';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
 
 export interface Fact {
   icon: IconSource;

@@ -1,4 +1,4 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/Notice';
@@ -8,7 +8,7 @@ import { useIsOnline } from '@/sync/useIsOnline';
 /** Says so when a screen shows stored data that could not be refreshed. */
 export function StaleDataNotice({ query }: { query: QueryResult<unknown> }): ReactNode {
   const isOnline = useIsOnline();
-  if (!isOnline) return <Notice icon={CloudOff} message="Offline. This may be out of date." />;
+  if (!isOnline) return <Notice icon={WifiOff} message="Offline. This may be out of date." />;
   if (!query.error) return null;
   return (
     <Notice
