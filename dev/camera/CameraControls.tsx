@@ -24,7 +24,14 @@ const actionLabels: Record<FigureAction, string> = {
 
 const lightLabels: Record<RoomLight, string> = { bright: 'Bright', dim: 'Dim' };
 
-const speedLabels: Record<string, string> = { 0: 'Frozen', 1: '1×', 5: '5×', 20: '20×', 60: '60×' };
+const speedLabels: Record<string, string> = {
+  0: 'Frozen',
+  1: '1×',
+  5: '5×',
+  20: '20×',
+  60: '60×',
+  600: '600×',
+};
 
 interface SelectProps<Value extends string> {
   label: string;

@@ -10,6 +10,7 @@ const SWITCHES = [
   { name: 'isOffline', label: 'Offline' },
   { name: 'isInBackground', label: 'App in background' },
   { name: 'isStorageFull', label: 'Storage full' },
+  { name: 'isStorageUnreadable', label: 'Storage unreadable at launch' },
   { name: 'isSharingBroken', label: 'Sharing fails' },
   { name: 'areNotificationsDenied', label: 'Notifications denied' },
 ] as const;

@@ -69,6 +69,7 @@ body > div:has([aria-modal]) {
 }
 
 #controls button,
+#controls ::file-selector-button,
 #controls select {
   margin: 2px 4px 2px 0;
   padding: 4px 10px;
@@ -82,6 +83,8 @@ body > div:has([aria-modal]) {
 #controls select,
 #controls input[type='file'] {
   width: 200px;
+  margin-right: 4px;
+  font: inherit;
 }
 
 #controls img {

@@ -8,6 +8,12 @@ const CREDENTIALS_KEY = 'preview:credentials';
 
 export const storage: KeyValueStorage = {
   ...AsyncStorage,
+  async getAllKeys() {
+    if (useDeviceSettings.getState().isStorageUnreadable) {
+      throw new Error('Cannot list the keys: the simulated storage is unreadable.');
+    }
+    return AsyncStorage.getAllKeys();
+  },
   async setItem(key, value) {
     if (useDeviceSettings.getState().isStorageFull) {
       throw new Error(`Cannot write key=${key}: the simulated storage is full.`);

@@ -12,6 +12,7 @@ export interface DeviceSettings {
   isOffline: boolean;
   isInBackground: boolean;
   isStorageFull: boolean;
+  isStorageUnreadable: boolean;
   isSharingBroken: boolean;
   areNotificationsDenied: boolean;
 }
@@ -25,6 +26,7 @@ export const useDeviceSettings = create<DeviceSettings>()(
       isOffline: false,
       isInBackground: false,
       isStorageFull: false,
+      isStorageUnreadable: false,
       isSharingBroken: false,
       areNotificationsDenied: false,
     }),

@@ -21,6 +21,12 @@ test('settings', async ({ phone, createUser, captureState, isSmall }) => {
   await expect(phone.deviceLog).toContainText('Reminders: daily at 18:00');
   await captureState('settings-reminder-on');
 
+  await phone.setControl('Storage full', true);
+  await phone.screen.getByRole('switch', { name: 'Voice' }).click();
+  await phone.scrollToCenter(phone.getText(/^Couldn't save your settings/));
+  await captureState('settings-not-stored');
+
+  await phone.setControl('Storage full', false);
   await phone.pressButton('Privacy and credits');
   await expect(phone.getText('Credits')).toBeVisible();
   await captureState('settings-privacy-and-credits');

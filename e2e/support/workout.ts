@@ -11,7 +11,11 @@ export function getLabelSelector(prefix: string) {
  * Runs the generated figure at `speed` until an element matches `selector`, then freezes it. The
  * page does the freezing itself, since a round trip to the test can last a minute of figure time.
  */
-export async function runFigureUntil(phone: Phone, selector: string, speed: '1' | '5' | '60') {
+export async function runFigureUntil(
+  phone: Phone,
+  selector: string,
+  speed: '1' | '5' | '60' | '600',
+) {
   await phone.controls.getByRole('combobox', { name: 'Figure speed' }).evaluate(
     (select: HTMLSelectElement, options) => {
       function setSpeed(value: string) {
