@@ -19,7 +19,7 @@ export function toWholeMinutes(seconds: number): number {
   return Math.floor(seconds / 60);
 }
 
-export function isGoalMet(effectiveSeconds: number, minMinutes: number): boolean {
+function isGoalMet(effectiveSeconds: number, minMinutes: number): boolean {
   return toWholeMinutes(effectiveSeconds) >= minMinutes;
 }
 
