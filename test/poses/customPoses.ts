@@ -4,7 +4,7 @@ import { interpolate } from '@/components/figure/geometry';
 import type { FigurePose, LimbAngles } from '@/components/figure/skeleton';
 import { solvePose } from '@/components/figure/solvePose';
 
-export function withArms(pose: FigurePose, arm: LimbAngles): FigurePose {
+function withArms(pose: FigurePose, arm: LimbAngles): FigurePose {
   return { ...pose, leftArm: arm, rightArm: arm };
 }
 

@@ -78,7 +78,7 @@ export function createReps(exercise: Exercise, repCount: number, options?: RepOp
   return createCycles(createPose, repCount, options);
 }
 
-export function mapFrames(scene: Scene, mapFrame: (frame: PoseFrame) => PoseFrame): Scene {
+function mapFrames(scene: Scene, mapFrame: (frame: PoseFrame) => PoseFrame): Scene {
   return { ...scene, createFrame: (elapsedMs) => mapFrame(scene.createFrame(elapsedMs)) };
 }
 

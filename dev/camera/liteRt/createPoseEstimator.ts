@@ -14,7 +14,7 @@ import type { SourceImage } from '@/pose/tracking/sourceImage';
 export type PoseModels = Record<PoseModelName, (input: ArrayBuffer) => Promise<ArrayBuffer[]>>;
 
 /** Analyses consecutive frames of one camera. A call must settle before the next one starts. */
-export type PoseEstimator = (image: SourceImage) => Promise<PoseFrame>;
+type PoseEstimator = (image: SourceImage) => Promise<PoseFrame>;
 
 async function runModel(model: CompiledModel, input: ArrayBuffer): Promise<ArrayBuffer[]> {
   const inputTensor = new Tensor(new Float32Array(input), model.getInputDetails()[0].shape);

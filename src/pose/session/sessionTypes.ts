@@ -10,7 +10,7 @@ export type { Prompt, PromptKind };
 export type PromptCounts = Record<PromptKind, number>;
 
 /** The phase, with the data that exists only during it. */
-export type SessionStage =
+type SessionStage =
   | { phase: 'setup' | 'paused' | 'autoPaused' | 'finished' }
   | { phase: 'countdown'; remainingMs: number }
   | { phase: 'running'; workout: Workout };

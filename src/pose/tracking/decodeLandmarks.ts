@@ -24,7 +24,7 @@ const MIN_POSE_PROBABILITY = 0.5;
 const MIN_HEATMAP_PEAK = 0.5;
 const HEATMAP_WINDOW_RADIUS_CELLS = 3;
 
-export interface DecodedPose {
+interface DecodedPose {
   keypoints: Keypoint[];
   /** The region that encloses this pose, to be cropped from the next frame. */
   bodyRegion: Region;
