@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 
 export const serverDirectory = fileURLToPath(new URL('..', import.meta.url));
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   child: ChildProcess;
   /** Sends `signal`, and resolves with the exit code. */

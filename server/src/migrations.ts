@@ -5,7 +5,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
 // This path holds from src/ and from the bundle in dist/.
-const migrationsFolder = fileURLToPath(new URL('../migrations', import.meta.url));
+const migrationsDirectory = fileURLToPath(new URL('../migrations', import.meta.url));
 
 /** Applies the pending migrations. Concurrent callers run one after another. */
 export async function runMigrations(databaseUrl: string): Promise<void> {
@@ -14,7 +14,7 @@ export async function runMigrations(databaseUrl: string): Promise<void> {
   try {
     // Closing the connection releases the lock.
     await client.query("select pg_advisory_lock(hashtext('tallyfive_migrations'))");
-    await migrate(drizzle(client), { migrationsFolder });
+    await migrate(drizzle(client), { migrationsFolder: migrationsDirectory });
   } finally {
     await client.end();
   }

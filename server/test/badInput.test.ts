@@ -54,9 +54,9 @@ function replaceField(body: object, field: string, json: string) {
 async function prepareRequest(operationId: string) {
   const { token, requests } = await createRequestFixture(server, 'owner');
   const validRequest = requests[operationId];
-  const send = (overrides) =>
+  const sendWithOverrides = (overrides) =>
     sendRequest(server, operationId, { ...validRequest, ...overrides }, token);
-  return { validRequest, send };
+  return { validRequest, sendWithOverrides };
 }
 
 function expectProblem(response, code: string, field: string) {
@@ -68,19 +68,21 @@ function expectProblem(response, code: string, field: string) {
 
 describe.each(listOperationIds('body'))('the body of %s', (operationId) => {
   test('is refused with the name of any field that holds a bad value', async () => {
-    const { validRequest, send } = await prepareRequest(operationId);
+    const { validRequest, sendWithOverrides } = await prepareRequest(operationId);
     const values = [...invalidJsonValues, ...fc.sample(invalidJsonArbitrary, parameters)];
 
     for (const field of listFields(validRequest.body)) {
       for (const json of values) {
-        const response = await send({ body: replaceField(validRequest.body, field, json) });
+        const response = await sendWithOverrides({
+          body: replaceField(validRequest.body, field, json),
+        });
         expectProblem(response, 'validationFailed', field);
       }
     }
   });
 
   test('is refused as a whole unless it is a JSON object of at most 16 KB', async () => {
-    const { validRequest, send } = await prepareRequest(operationId);
+    const { validRequest, sendWithOverrides } = await prepareRequest(operationId);
     const cases = [
       [undefined, 'validationFailed'],
       ['[]', 'validationFailed'],
@@ -90,7 +92,7 @@ describe.each(listOperationIds('body'))('the body of %s', (operationId) => {
     ];
 
     for (const [body, code] of cases) {
-      const request = send({ body });
+      const request = sendWithOverrides({ body });
       expectProblem(await (body ? request : request.unset('Content-Type')), code, 'body');
     }
   });
@@ -110,11 +112,13 @@ describe.each(['params', 'query'])('the %s', (part) => {
   test.each(listOperationIds(part))(
     'of %s are refused with the name of a bad one',
     async (operationId) => {
-      const { validRequest, send } = await prepareRequest(operationId);
+      const { validRequest, sendWithOverrides } = await prepareRequest(operationId);
 
       for (const field of listFields(validRequest[part])) {
         for (const value of values) {
-          const response = await send({ [part]: { ...validRequest[part], [field]: value } });
+          const response = await sendWithOverrides({
+            [part]: { ...validRequest[part], [field]: value },
+          });
           expectProblem(response, 'validationFailed', field);
         }
       }
@@ -127,10 +131,12 @@ test.each([
   ['startedAt', 'T23:00:00Z'],
   ['endedAt', 'T23:00:00-12:00'],
 ])("refuses an impossible date in a session's %s", async (field, timeSuffix) => {
-  const { validRequest, send } = await prepareRequest('createSession');
+  const { validRequest, sendWithOverrides } = await prepareRequest('createSession');
 
   for (const date of invalidDates) {
-    const response = await send({ body: { ...validRequest.body, [field]: date + timeSuffix } });
+    const response = await sendWithOverrides({
+      body: { ...validRequest.body, [field]: date + timeSuffix },
+    });
     expectProblem(response, 'validationFailed', field);
   }
 });

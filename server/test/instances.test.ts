@@ -91,7 +91,7 @@ describe('two instances on one database', () => {
     await createClient(first.url, body.token).get('/v1/me').expect(200, body.profile);
   });
 
-  test('count once a session that both receive, and give the same answer', async () => {
+  test('count once a session that both receive, and give the same response', async () => {
     const instances = await startTwoInstances();
     const { token } = await createTestUser(database, instances[0].url);
     const session = buildSession(5);

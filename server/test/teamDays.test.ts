@@ -2,7 +2,7 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { DAY_MS } from '../src/rules/localDate';
 import { advanceTime, setUpTestServer } from './support/testServer';
-import type { TestUser } from './support/testUser';
+import { buildSession, type TestUser } from './support/testUser';
 
 const server = await setUpTestServer();
 const newTeam = { name: 'Morning Crew', dailyMinMinutes: 15 };
@@ -78,7 +78,32 @@ describe('the trend', () => {
   });
 });
 
+test("a late session from the evening of joining is the team's after a flight east", async () => {
+  vi.setSystemTime('2027-03-10T18:00-08:00');
+  const user = await server.createUser({ timezone: 'America/Los_Angeles' });
+  await user.api.post('/v1/teams').send({ ...newTeam, dailyMinMinutes: 10 });
+  vi.setSystemTime('2027-03-10T19:00-08:00');
+  const session = buildSession(10, '2027-03-10', 'America/Los_Angeles');
+  vi.setSystemTime('2027-03-11T18:00+01:00');
+  await user.api.patch('/v1/me').send({ timezone: 'Europe/Berlin' });
+
+  await user.api.post('/v1/sessions').send(session);
+
+  expect((await user.getTeam()).trend[5]).toMatchObject({ memberMinutes: 10, membersGoalMet: 1 });
+});
+
 describe('the team tier', () => {
+  test('is the mean over the current members only', async () => {
+    const owner = await server.createUser({ team: newTeam, dailyMinutes: Array(7).fill(15) });
+    const team = { inviteCode: owner.team.inviteCode };
+    await server.createUser({ team, dailyMinutes: [15, 15, 5] });
+    const formerMember = await server.createUser({ team, dailyMinutes: Array(7).fill(15) });
+
+    await formerMember.leaveTeam(owner.team.id);
+
+    expect(await owner.getTeam()).toMatchObject({ tier: 'gold', goalRate: (7 + 2) / 14 });
+  });
+
   test.each([
     [0, 'diamond', 7 / 7],
     [1, 'diamond', 7 / 7],

@@ -78,8 +78,8 @@ test('racing joins, leaves, saves and deletions cause no server error and no inc
   return fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, { minLength: 12, maxLength: 20 }), async (steps) => {
       const teams = await runConcurrently(2, () => server.createTeam(2));
-      const outsiders = await runConcurrently(2, () => server.createUser());
-      const users = [...teams.flatMap(({ owner, others }) => [owner, ...others]), ...outsiders];
+      const soloUsers = await runConcurrently(2, () => server.createUser());
+      const users = [...teams.flatMap(({ owner, others }) => [owner, ...others]), ...soloUsers];
 
       const responses = await Promise.all(
         steps.map(({ action, userIndex, teamIndex }) =>

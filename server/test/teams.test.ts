@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 
 import { generateCode } from '../src/crypto';
+import { avatarColors } from '../src/profiles/users';
 import { advanceTime, setUpTestServer } from './support/testServer';
 
 vi.mock('../src/crypto', { spy: true });
@@ -9,6 +10,10 @@ const server = await setUpTestServer();
 
 function queueCodes(...codes: string[]) {
   for (const code of codes) vi.mocked(generateCode).mockReturnValueOnce(code);
+}
+
+function setAvatarColor(userId: string, color: string) {
+  return server.queryRows(`update users set avatar_color = '${color}' where id = '${userId}'`);
 }
 
 describe('creating a team', () => {
@@ -37,6 +42,19 @@ describe('creating a team', () => {
       expect((await user.getTeam()).name).toBe(name);
     },
   );
+
+  test.each([
+    ['name', 'M'],
+    ['name', 'M'.repeat(31)],
+    ['dailyMinMinutes', 4],
+    ['dailyMinMinutes', 121],
+  ])('refuses %s=%s', async (field, value) => {
+    const user = await server.createUser();
+
+    const { body } = await user.api.post('/v1/teams').send({ ...newTeam, [field]: value });
+
+    expect(body).toMatchObject({ code: 'validationFailed', errors: [{ field }] });
+  });
 
   test('draws again when the code is taken', async () => {
     queueCodes('111111', '111111', '222222');
@@ -85,6 +103,23 @@ describe.each(['/v1/invites/preview', '/v1/invites/accept'])('%s', (path) => {
 
     expect(body).toEqual({ status: 409, code: 'alreadyInTeam', title: "You're already in a team" });
   });
+});
+
+test.each([
+  ["changes if it is a teammate's", avatarColors[0], avatarColors[1]],
+  ['stays if no teammate has it', avatarColors[5], avatarColors[5]],
+])('on joining, the avatar colour %s', async (_, color, expectedColor) => {
+  const { owner, inviteCode } = await server.createTeam();
+  const user = await server.createUser();
+  await setAvatarColor(owner.id, avatarColors[0]);
+  await setAvatarColor(user.id, color);
+
+  const { body } = await user.joinTeam(inviteCode);
+
+  expect(body.members).toMatchObject([
+    { avatarColor: avatarColors[0] },
+    { avatarColor: expectedColor },
+  ]);
 });
 
 describe('visibility', () => {

@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 
 import { DatabaseConnectionError, isDatabaseUnavailable } from './errors';
 
-// Half of the app's 10 s request timeout, so that it receives a 503 before it gives up.
+// Half of the app's 10 s request timeout, so that it receives a 503 before it aborts.
 const DATABASE_TIMEOUT_MS = 5_000;
 
 const drizzleConfig = { casing: 'snake_case' } as const;
@@ -19,7 +19,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
     query_timeout: DATABASE_TIMEOUT_MS,
-    // Releases the row locks of an instance that vanished without closing its connections.
+    // Releases the row locks of an instance that crashed without closing its connections.
     idle_in_transaction_session_timeout: 3 * DATABASE_TIMEOUT_MS,
   });
   // An 'error' event without a listener ends the process. The pool emits one for an idle client,
@@ -29,7 +29,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   return drizzle(pool, drizzleConfig);
 }
 
-function memoize<Key extends object, Value>(create: (key: Key) => Value): (key: Key) => Value {
+function memoizeByKey<Key extends object, Value>(create: (key: Key) => Value): (key: Key) => Value {
   const values = new WeakMap<Key, Value>();
   return (key) => {
     if (!values.has(key)) values.set(key, create(key));
@@ -41,10 +41,10 @@ function memoize<Key extends object, Value>(create: (key: Key) => Value): (key: 
 export function definePreparedQuery<Query>(
   prepare: (executor: Executor) => Query,
 ): (executor: Executor) => Query {
-  return memoize(prepare);
+  return memoizeByKey(prepare);
 }
 
-const getClientExecutor = memoize((client: pg.PoolClient) => drizzle(client, drizzleConfig));
+const getClientExecutor = memoizeByKey((client: pg.PoolClient) => drizzle(client, drizzleConfig));
 
 /**
  * Commits if `run` resolves and rolls back if it rejects. Drizzle's own `transaction` leaks the

@@ -26,14 +26,14 @@ import type { PromptCounts } from '../sessions/schemas';
 export const INVITE_CODE_CONSTRAINT = 'teams_invite_code_unique';
 export const SESSION_ID_CONSTRAINT = 'sessions_user_id_id_pk';
 
-const instant = () => timestamp({ withTimezone: true, precision: 3 });
+const defineTimestamp = () => timestamp({ withTimezone: true, precision: 3 });
 
-const userReference = () =>
+const defineUserReference = () =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
 
-const teamReference = () =>
+const defineTeamReference = () =>
   uuid()
     .notNull()
     .references(() => teams.id, { onDelete: 'cascade' });
@@ -54,7 +54,7 @@ export const users = pgTable('users', {
   totalPoints: integer().notNull().default(0),
   totalEffectiveSeconds: integer().notNull().default(0),
   bestStreak: integer().notNull().default(0),
-  createdAt: instant().notNull(),
+  createdAt: defineTimestamp().notNull(),
 });
 
 /** The latest code for each address. */
@@ -63,15 +63,15 @@ export const signInCodes = pgTable('sign_in_codes', {
   codeHmac: text().notNull(),
   attemptCount: integer().notNull(),
   isUsed: boolean().notNull(),
-  expiresAt: instant().notNull(),
+  expiresAt: defineTimestamp().notNull(),
 });
 
 export const authTokens = pgTable(
   'auth_tokens',
   {
     tokenHash: text().primaryKey(),
-    userId: userReference(),
-    expiresAt: instant().notNull(),
+    userId: defineUserReference(),
+    expiresAt: defineTimestamp().notNull(),
   },
   (table) => [index().on(table.userId)],
 );
@@ -80,18 +80,18 @@ export const authTokens = pgTable(
 export const rateLimitCounters = pgTable('rate_limit_counters', {
   key: text().primaryKey(),
   points: integer().notNull(),
-  expire: instant(),
+  expire: defineTimestamp(),
 });
 
 export const sessions = pgTable(
   'sessions',
   {
-    userId: userReference(),
+    userId: defineUserReference(),
     id: uuid().notNull(),
     exercise: exerciseEnum().notNull(),
     localDate: date().notNull(),
-    startedAt: instant().notNull(),
-    endedAt: instant().notNull(),
+    startedAt: defineTimestamp().notNull(),
+    endedAt: defineTimestamp().notNull(),
     effectiveSeconds: integer().notNull(),
     totalSeconds: integer().notNull(),
     reps: integer(),
@@ -107,7 +107,7 @@ export const sessions = pgTable(
 export const dailyRecords = pgTable(
   'daily_records',
   {
-    userId: userReference(),
+    userId: defineUserReference(),
     localDate: date().notNull(),
     /** Not a foreign key: checking one would lock the team's row on each saved session. */
     teamId: uuid(),
@@ -124,7 +124,7 @@ export const dailyRecords = pgTable(
 export const streaks = pgTable(
   'streaks',
   {
-    userId: userReference(),
+    userId: defineUserReference(),
     startDate: date().notNull(),
     endDate: date().notNull(),
   },
@@ -134,11 +134,11 @@ export const streaks = pgTable(
 export const pointsEntries = pgTable(
   'points_entries',
   {
-    userId: userReference(),
+    userId: defineUserReference(),
     localDate: date().notNull(),
     reason: pointsReasonEnum().notNull(),
     amount: smallint().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestamp().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.localDate, table.reason] })],
 );
@@ -146,12 +146,12 @@ export const pointsEntries = pgTable(
 export const milestones = pgTable(
   'milestones',
   {
-    userId: userReference(),
+    userId: defineUserReference(),
     localDate: date().notNull(),
     kind: milestoneKindEnum().notNull(),
     value: text().notNull(),
     totalEffectiveSeconds: integer().notNull(),
-    reachedAt: instant().notNull(),
+    reachedAt: defineTimestamp().notNull(),
     posterShared: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.userId, table.localDate, table.kind, table.value] })],
@@ -161,17 +161,17 @@ export const teams = pgTable('teams', {
   id: uuid().primaryKey(),
   name: text().notNull(),
   inviteCode: text().notNull().unique(INVITE_CODE_CONSTRAINT),
-  createdAt: instant().notNull(),
+  createdAt: defineTimestamp().notNull(),
 });
 
 /** Every daily minimum that a team has had. The highest `revision` is the configured one. */
 export const teamMinimums = pgTable(
   'team_minimums',
   {
-    teamId: teamReference(),
+    teamId: defineTeamReference(),
     revision: integer().generatedAlwaysAsIdentity(),
     minMinutes: smallint().notNull(),
-    changedAt: instant().notNull(),
+    changedAt: defineTimestamp().notNull(),
   },
   (table) => [primaryKey({ columns: [table.teamId, table.revision] })],
 );
@@ -180,11 +180,11 @@ export const teamMinimums = pgTable(
 export const memberships = pgTable(
   'memberships',
   {
-    userId: userReference().primaryKey(),
-    teamId: teamReference(),
+    userId: defineUserReference().primaryKey(),
+    teamId: defineTeamReference(),
     memberIndex: smallint().notNull(),
     isOwner: boolean().notNull(),
-    joinedAt: instant().notNull(),
+    joinedAt: defineTimestamp().notNull(),
   },
   (table) => [
     unique('memberships_member_index_unique').on(table.teamId, table.memberIndex),

@@ -21,7 +21,7 @@ interface HandlerInput<Op extends Operation> {
 }
 
 /** Adds one operation to `router`. */
-export type Route = (router: IRouter, context: AppContext) => void;
+type Route = (router: IRouter, context: AppContext) => void;
 
 const parseJsonBody = express.json({ limit: '16kb' });
 

@@ -8,7 +8,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const DRAIN_TIMEOUT_MS = 10_000;
 const DRAIN_POLL_INTERVAL_MS = 100;
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Stops accepting connections, and resolves once the requests under way are answered. */
   close(): Promise<void>;

@@ -7,6 +7,7 @@ import { DEFAULT_DISPLAY_NAME } from '../profiles/users';
 import { getLocalDate, type LocalDate } from '../rules/localDate';
 import { buildMinimumSchedule } from '../rules/minimum';
 import { summarizeProgress, type ProgressState } from '../rules/progress';
+import type { NewSession } from '../sessions/schemas';
 import type { Progress } from './schemas';
 import {
   selectDailyTuples,
@@ -44,11 +45,22 @@ const getSnapshotQuery = definePreparedQuery((executor) => {
     .prepare('select_user_snapshot');
 });
 
-/** Reads a user with their progress from `startDate` on, or throws `notFound`. */
+function getJoinedDate(joinedAt: Date, timeZone: string, session?: NewSession): LocalDate {
+  const joinedDate = getLocalDate(joinedAt.getTime(), timeZone);
+  if (!session || session.localDate >= joinedDate) return joinedDate;
+  // After travelling east, `timeZone` can date the join later than a session that followed it.
+  return new Date(session.startedAt) > joinedAt ? session.localDate : joinedDate;
+}
+
+/**
+ * Reads a user with their progress from `startDate` on, or throws `notFound`. Pass `session` when
+ * the snapshot is to score it.
+ */
 export async function getUserSnapshot(
   executor: Executor,
   userId: string,
   startDate: LocalDate,
+  session?: NewSession,
 ): Promise<UserSnapshot> {
   const [row] = await getSnapshotQuery(executor).execute({ userId, startDate });
   if (!row) throw new ProblemError('notFound');
@@ -56,7 +68,7 @@ export async function getUserSnapshot(
   const { user } = row;
   const membership = row.membership && {
     teamId: row.membership.teamId,
-    joinedDate: getLocalDate(row.membership.joinedAt.getTime(), user.timezone),
+    joinedDate: getJoinedDate(row.membership.joinedAt, user.timezone, session),
   };
   const state = {
     startDate,

@@ -8,7 +8,7 @@ export type EmailIssue = 'empty' | 'tooLong' | 'unsupportedCharacter' | 'invalid
 export type NameIssue = 'empty' | 'tooShort' | 'tooLong' | 'controlCharacter';
 export type CodeIssue = 'empty' | 'notDigits' | 'wrongLength';
 export type DailyMinMinutesIssue = 'empty' | 'notWholeNumber' | 'tooSmall' | 'tooLarge';
-export type ReminderTimeIssue = 'invalidFormat';
+type ReminderTimeIssue = 'invalidFormat';
 
 /** In code points. */
 export const displayNameLengthRange = { min: 1, max: 24 };

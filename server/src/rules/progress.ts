@@ -35,7 +35,7 @@ export interface ProgressState {
   sessionIds: string[];
 }
 
-export interface ProgressSummary {
+interface ProgressSummary {
   localDate: LocalDate;
   status: DayStatus;
   todayEffectiveSeconds: number;
@@ -44,7 +44,7 @@ export interface ProgressSummary {
   tier: Tier;
 }
 
-export interface CompletedSession {
+interface CompletedSession {
   id: string;
   localDate: LocalDate;
   effectiveSeconds: number;

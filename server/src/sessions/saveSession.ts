@@ -39,7 +39,7 @@ async function countSession(
   const windowStartDate = getProgressStartDate(today);
   const isBeforeWindow = session.localDate < windowStartDate;
   const startDate = isBeforeWindow ? session.localDate : windowStartDate;
-  const snapshot = await getUserSnapshot(transaction, user.id, startDate);
+  const snapshot = await getUserSnapshot(transaction, user.id, startDate, session);
 
   const outcome = applySession(snapshot.state, session);
   if (outcome) {

@@ -8,9 +8,9 @@ import { getLocalDateBounds } from '../rules/localDate';
 import { MAX_SESSION_SECONDS, MIN_EFFECTIVE_SECONDS } from '../rules/sessionLimits';
 
 // Ten a second for the longest session: above any real count, and far below the column's limit.
-const MAX_COUNT = 10 * MAX_SESSION_SECONDS;
+const MAX_EVENT_COUNT = 10 * MAX_SESSION_SECONDS;
 
-const countSchema = z.int().min(0).max(MAX_COUNT);
+const countSchema = z.int().min(0).max(MAX_EVENT_COUNT);
 const secondsSchema = z.int().min(MIN_EFFECTIVE_SECONDS).max(MAX_SESSION_SECONDS);
 
 const promptCountsSchema = z

@@ -1,12 +1,13 @@
-import { and, eq, gte, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, type SQL } from 'drizzle-orm';
 
 import type { Executor, Transaction } from '../db/database';
 import { dailyRecords, memberships, teams, users } from '../db/tables';
 import { ProblemError } from '../http/problem';
-import { userColumns, type User } from '../profiles/users';
+import { avatarColors, userColumns, type User } from '../profiles/users';
 import { getLocalDate } from '../rules/localDate';
 
 export interface Member extends User {
+  avatarColor: string;
   memberIndex: number;
   isOwner: boolean;
 }
@@ -19,7 +20,12 @@ export interface Roster {
 
 export async function getRoster(executor: Executor, teamId: string): Promise<Roster> {
   const members = await executor
-    .select({ ...userColumns, memberIndex: memberships.memberIndex, isOwner: memberships.isOwner })
+    .select({
+      ...userColumns,
+      avatarColor: users.avatarColor,
+      memberIndex: memberships.memberIndex,
+      isOwner: memberships.isOwner,
+    })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(eq(memberships.teamId, teamId))
@@ -81,6 +87,19 @@ async function moveCurrentRecords(
   await transaction.update(dailyRecords).set({ teamId }).where(matchCurrentRecords(user, now));
 }
 
+/** Gives the locked user `userId` another avatar colour if one of `members` has the same. */
+async function ensureDistinctAvatarColor(
+  transaction: Transaction,
+  userId: string,
+  members: Member[],
+): Promise<void> {
+  const usedColors = members.map((member) => member.avatarColor);
+  await transaction
+    .update(users)
+    .set({ avatarColor: avatarColors.find((color) => !usedColors.includes(color)) })
+    .where(and(eq(users.id, userId), inArray(users.avatarColor, usedColors)));
+}
+
 /** Adds `user` to a locked team. Its first member is its owner. */
 export async function insertMembership(
   transaction: Transaction,
@@ -96,6 +115,7 @@ export async function insertMembership(
     .insert(memberships)
     .values({ userId: user.id, teamId, memberIndex, isOwner: members.length === 0, joinedAt: now });
   await moveCurrentRecords(transaction, user, teamId, now);
+  await ensureDistinctAvatarColor(transaction, user.id, members);
 }
 
 export async function deleteLockedTeam(

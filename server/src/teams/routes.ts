@@ -22,7 +22,7 @@ interface TeamInput {
   now: Date;
 }
 
-function toCommand({ context, caller, params, now }: TeamInput): TeamCommand {
+function createTeamCommand({ context, caller, params, now }: TeamInput): TeamCommand {
   return { database: context.database, callerId: caller.id, teamId: params.teamId, now };
 }
 
@@ -35,20 +35,22 @@ export const teamRoutes = [
     createTeam(context.database, caller, body, now),
   ),
 
-  defineRoute(teamOperations.updateTeam, (input) => updateTeam(toCommand(input), input.body)),
+  defineRoute(teamOperations.updateTeam, (input) =>
+    updateTeam(createTeamCommand(input), input.body),
+  ),
 
-  defineRoute(teamOperations.deleteTeam, (input) => deleteTeam(toCommand(input))),
+  defineRoute(teamOperations.deleteTeam, (input) => deleteTeam(createTeamCommand(input))),
 
   defineRoute(teamOperations.regenerateInviteCode, (input) =>
-    regenerateInviteCode(toCommand(input)),
+    regenerateInviteCode(createTeamCommand(input)),
   ),
 
   defineRoute(teamOperations.transferOwnership, (input) =>
-    transferOwnership(toCommand(input), input.body.userId),
+    transferOwnership(createTeamCommand(input), input.body.userId),
   ),
 
   defineRoute(teamOperations.removeMember, (input) =>
-    removeMember(toCommand(input), input.params.userId),
+    removeMember(createTeamCommand(input), input.params.userId),
   ),
 
   defineRoute(teamOperations.previewInvite, ({ context, request, caller, body }) =>

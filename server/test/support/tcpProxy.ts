@@ -7,7 +7,7 @@ import { onTestFinished } from 'vitest';
 export async function startDatabaseProxy(databaseUrl: string) {
   const target = new URL(databaseUrl);
   const sockets = new Set<Socket>();
-  let isCut = false;
+  let isRefusingConnections = false;
 
   function forward(source: Socket, destination: Socket) {
     sockets.add(source);
@@ -17,7 +17,7 @@ export async function startDatabaseProxy(databaseUrl: string) {
   }
 
   const server = createServer({ noDelay: true }, (client) => {
-    if (isCut) return client.destroy();
+    if (isRefusingConnections) return client.destroy();
     const port = Number(target.port || 5432);
     const upstream = connect({ host: target.hostname, port, noDelay: true });
     forward(client, upstream);
@@ -26,7 +26,7 @@ export async function startDatabaseProxy(databaseUrl: string) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   function cutConnections() {
-    isCut = true;
+    isRefusingConnections = true;
     for (const socket of sockets) socket.destroy();
   }
   onTestFinished(() => {
@@ -39,7 +39,7 @@ export async function startDatabaseProxy(databaseUrl: string) {
   return {
     url: proxyUrl.href,
     cutConnections,
-    acceptConnections: () => (isCut = false),
+    acceptConnections: () => (isRefusingConnections = false),
     /** Keeps the open connections, but forwards nothing more on them. */
     stallConnections: () => sockets.forEach((socket) => socket.unpipe()),
   };
