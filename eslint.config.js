@@ -14,6 +14,8 @@ const allowedImportsByLayer = {
   theme: [],
 };
 
+const PIXEL_MESSAGE = 'Code that reads camera pixels must not reach the network or storage.';
+
 const importZones = [
   ...Object.entries(allowedImportsByLayer).map(([layer, allowedLayers]) => ({
     target: `./src/${layer}/**/!(*.test).*`,
@@ -31,6 +33,12 @@ const importZones = [
     from: './src/services/native',
     message: 'Only index.tsx imports the native services.',
   },
+  {
+    target: './src/services/native/camera/**/!(*.test).*',
+    from: './src',
+    except: ['./pose', './services/camera.ts', './services/native/camera'],
+    message: PIXEL_MESSAGE,
+  },
 ];
 
 const iconBarrel = {
@@ -39,7 +47,46 @@ const iconBarrel = {
   message: 'Import lucide-react-native/icons/<name>: the barrel adds about 2,500 modules.',
 };
 
-const PIXEL_MESSAGE = 'Code that sees camera pixels must not reach the network or storage.';
+/** All that src/services/native/camera may import, besides relative paths. */
+const allowedCameraImports = [
+  '@/pose/.+',
+  '@mediapipe/pose/.+',
+  'expo-asset',
+  'react',
+  'react-native',
+  'react-native-(fast-tflite|nitro-modules|vision-camera|worklets-core)',
+  'vision-camera-resize-plugin',
+];
+
+/** Returns the configuration that limits `directory` to relative paths and `allowedImports`. */
+function restrictPixelCode(directory, allowedImports) {
+  const message = PIXEL_MESSAGE;
+  const globalNames = [
+    'fetch',
+    'localStorage',
+    'navigator',
+    'require',
+    'WebSocket',
+    'XMLHttpRequest',
+  ];
+  return {
+    files: [`${directory}/**`],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [{ name: 'react-native', allowImportNames: ['Platform', 'StyleSheet'], message }],
+          patterns: [{ regex: `^(?!\\.|(${allowedImports.join('|')})$)`, message }],
+        },
+      ],
+      'no-restricted-globals': [
+        'error',
+        { globals: globalNames.map((name) => ({ name, message })), checkGlobalObject: true },
+      ],
+    },
+  };
+}
 
 // Node and Chromium have these features, so no test would fail. The list follows the source of the
 // Hermes version that React Native 0.86 ships, less what Expo polyfills.
@@ -83,6 +130,13 @@ const hermesSyntaxRestrictions = [
   'Property[key.name=/^(compactDisplay|dayPeriod|fractionalSecondDigits|notation|numberingSystem|signDisplay)$/]',
 ].map((selector) => ({ selector, message: HERMES_MESSAGE }));
 
+const colorRestrictions = [
+  'Literal[value=/^(#[0-9a-f]{3,8}$|white$|black$)|(rgb|hsl)a?\\(/i]',
+  'TemplateElement[value.raw=/(rgb|hsl)a?\\(/i]',
+  // A `color` prop takes the name of a palette entry, but these take a CSS colour such as "red".
+  ':matches(Property[key.name=/^(background|border.*|shadow|tint)Color$/], CallExpression[callee.object.name="StyleSheet"] Property[key.name="color"], JSXAttribute[name.name=/^(fill|stopColor|stroke)$/]) > Literal[value!="transparent"][value!="none"]',
+].map((selector) => ({ selector, message: 'Take colours from src/theme.' }));
+
 module.exports = defineConfig([
   // The server has its own configuration, but its rules also run on the phone.
   globalIgnores(['server/*', '!server/src', 'server/src/*', '!server/src/rules']),
@@ -124,9 +178,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         ...hermesSyntaxRestrictions,
+        ...colorRestrictions,
         {
-          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\(|white$|black$)/i]',
-          message: 'Take colours from src/theme.',
+          selector: 'ImportExpression',
+          message: 'The import restrictions cover only static imports.',
         },
         {
           selector:
@@ -136,45 +191,8 @@ module.exports = defineConfig([
       ],
     },
   },
-  {
-    files: ['src/pose/**', 'src/services/native/camera/**'],
-    ignores: ['**/*.test.*'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          paths: [iconBarrel],
-          patterns: [
-            {
-              group: [
-                '**/api/*',
-                '**/sync/*',
-                '**/ServicesContext',
-                '@react-native-async-storage/*',
-                '@tanstack/*',
-                'expo/fetch',
-                'expo-clipboard',
-                'expo-file-system',
-                'expo-network',
-                'expo-secure-store',
-                'expo-sharing',
-                'node:*',
-                'openapi-fetch',
-              ],
-              message: PIXEL_MESSAGE,
-            },
-          ],
-        },
-      ],
-      'no-restricted-globals': [
-        'error',
-        ...['fetch', 'XMLHttpRequest', 'WebSocket', 'navigator', 'localStorage'].map((name) => ({
-          name,
-          message: PIXEL_MESSAGE,
-        })),
-      ],
-    },
-  },
+  restrictPixelCode('src/pose', ['@rules/.+']),
+  restrictPixelCode('src/services/native/camera', allowedCameraImports),
   {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
