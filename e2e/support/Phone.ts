@@ -4,6 +4,8 @@ import type { TestUser } from './devApi';
 
 // Chromium logs this for each 4xx reply and dropped request, which the error states need.
 const NETWORK_LOG_PREFIX = 'Failed to load resource';
+// On a busy machine, starting the development bundle takes longer than an action's timeout.
+const LAUNCH_TIMEOUT_MS = 120_000;
 
 /** One simulated device: the app, and the preview's controls beside it. */
 export class Phone {
@@ -40,7 +42,7 @@ export class Phone {
       );
     }
     await this.page.goto(path);
-    await this.deviceLog.waitFor({ state: 'attached' });
+    await this.deviceLog.waitFor({ state: 'attached', timeout: LAUNCH_TIMEOUT_MS });
   }
 
   getButton(name: string | RegExp) {

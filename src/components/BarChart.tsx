@@ -14,6 +14,8 @@ export interface Bar {
   color: ColorName;
   /** Shown under the bar. A bar with a label also shows its value. */
   label?: string;
+  /** Follows the value. Only one bar has room for it. */
+  unit?: string;
   isEmphasized?: boolean;
 }
 
@@ -25,6 +27,10 @@ interface BarChartProps {
   minScaleValue?: number;
   /** Replaces the chart for screen readers. */
   summary: string;
+}
+
+function formatValue({ value, unit }: Bar): string {
+  return unit === undefined ? String(value) : `${value} ${unit}`;
 }
 
 function BarCaption({ bar, text }: { bar: Bar; text: string }): ReactNode {
@@ -48,7 +54,7 @@ export function BarChart({ bars, height, minScaleValue = 1, summary }: BarChartP
     <View accessible role="img" aria-label={summary} style={[styles.chart, { minHeight: height }]}>
       {bars.map((bar) => (
         <View key={bar.key} style={styles.column}>
-          {bar.label !== undefined && <BarCaption bar={bar} text={String(bar.value)} />}
+          {bar.label !== undefined && <BarCaption bar={bar} text={formatValue(bar)} />}
           <View
             style={[
               styles.bar,
@@ -71,6 +77,6 @@ const styles = StyleSheet.create({
   chart: { alignItems: 'flex-end', flexDirection: 'row' },
   column: { alignItems: 'center', flex: 1, gap: spacing.xxs },
   bar: { borderCurve: 'continuous', borderRadius: 8, width: '62%' },
-  // Wider than a column at 320 points, so that "Today" stays on one line.
-  caption: { width: 48 },
+  // Wider than a column, so that "Today" and "1140 min" stay on one line.
+  caption: { width: 60 },
 });

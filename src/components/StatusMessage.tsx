@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.lg,
     justifyContent: 'center',
-    paddingVertical: spacing.md,
+    paddingBottom: spacing.xs,
   },
   group: { gap: spacing.xs, maxWidth: 320, width: '100%' },
 });

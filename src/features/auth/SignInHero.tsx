@@ -46,7 +46,7 @@ export function SignInHero(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, gap: spacing.sm, justifyContent: 'center', paddingTop: spacing.xs },
+  hero: { flexGrow: 1, gap: spacing.sm, justifyContent: 'center' },
   spaced: { marginTop: spacing.xxs },
   figures: {
     flexDirection: 'row',

@@ -63,7 +63,7 @@ export function CameraScreen({ store, status, camera, goal }: CameraScreenProps)
     <>
       <Screen isScrollable={false} header={header} footer={footer}>
         <View style={styles.viewport}>
-          <View style={styles.picture}>
+          <View style={[StyleSheet.absoluteFill, isSetupPhase(status) && styles.setupPicture]}>
             {camera.hasPermission && (
               <CameraPicture store={store} status={status} camera={camera} />
             )}
@@ -80,5 +80,5 @@ export function CameraScreen({ store, status, camera, goal }: CameraScreenProps)
 const styles = StyleSheet.create({
   viewport: { flex: 1, justifyContent: 'center' },
   // The gap keeps a two-line hint under the framing outline.
-  picture: { ...StyleSheet.absoluteFill, bottom: spacing.sm },
+  setupPicture: { bottom: spacing.sm },
 });

@@ -16,7 +16,7 @@ export function Scrim({ edge, style, children }: ScrimProps): ReactNode {
   return (
     <View style={[styles.scrim, styles[edge]]}>
       <View style={style}>
-        <Fade edge={edge} opacities={[1, 1, 0.86, MIN_OPACITY]} style={StyleSheet.absoluteFill} />
+        <Fade edge={edge} opacities={[1, 1, 0.92, MIN_OPACITY]} style={StyleSheet.absoluteFill} />
         {children}
       </View>
       <Fade edge={edge} opacities={[MIN_OPACITY, 0.34, 0.12, 0]} style={styles.fade} />

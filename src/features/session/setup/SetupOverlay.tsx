@@ -87,6 +87,6 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     hint: { paddingHorizontal: spacing.xxxl },
     cover: { ...StyleSheet.absoluteFill, backgroundColor: palette.screen },
-    coverContent: { flexGrow: 1, paddingHorizontal: layout.gutter },
+    coverContent: { flexGrow: 1, paddingHorizontal: layout.gutter, paddingVertical: spacing.xs },
     coverFade: { height: spacing.md, marginTop: -spacing.md },
   });

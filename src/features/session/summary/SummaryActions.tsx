@@ -103,7 +103,7 @@ export function SummaryActions({ session, canSave, onKeepGoing }: SummaryActions
       {isConfirmingDiscard && !isBusy && (
         <ConfirmationSheet
           title="Discard this workout?"
-          message={`Your ${formatDuration(session.effectiveSeconds)} won't count towards your goal or streak. You can't get it back.`}
+          message={`Your ${formatDuration(session.effectiveSeconds)} of exercise won't count towards your goal or streak. You can't get it back.`}
           confirmLabel="Discard workout"
           cancelLabel="Keep it"
           onConfirm={discardAndLeave}

@@ -45,7 +45,7 @@ export function LeaveGuard({ store, effectiveSeconds }: LeaveGuardProps): ReactN
     <Sheet title="Leave this workout?" onClose={() => setIsSheetOpen(false)}>
       <Text color="textSecondary">
         {canSave
-          ? `Your ${formatDuration(effectiveSeconds)} isn't saved yet. Finish the workout to save it.`
+          ? `Your ${formatDuration(effectiveSeconds)} of exercise isn't saved yet. Finish the workout to save it.`
           : `You need ${MIN_EFFECTIVE_SECONDS} seconds of effective time to save. If you leave now, nothing is kept.`}
       </Text>
       <View style={styles.actions}>

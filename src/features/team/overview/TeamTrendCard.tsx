@@ -28,6 +28,7 @@ export function TeamTrendCard({ team, variant }: TeamTrendCardProps): ReactNode 
       value: memberMinutes,
       color: isToday ? 'accent' : 'accentDimmed',
       label: isToday ? 'Today' : formatDate(localDate, 'weekday'),
+      unit: isToday ? 'min' : undefined,
       isEmphasized: isToday,
     };
   });
