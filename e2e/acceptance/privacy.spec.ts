@@ -19,15 +19,15 @@ interface Transmission {
 /** Returns a list that grows with each request and WebSocket frame that the page sends. */
 function recordTransmissions(page: Page) {
   const transmissions: Transmission[] = [];
-  const record = (method: string, url: string, body: string | Buffer | null) =>
+  const addTransmission = (method: string, url: string, body: string | Buffer | null) =>
     transmissions.push({ method, url, body: Buffer.from(body ?? '') });
 
   page.context().on('request', (request) => {
-    record(request.method(), request.url(), request.postDataBuffer());
+    addTransmission(request.method(), request.url(), request.postDataBuffer());
   });
   page.on('websocket', (socket) => {
-    record('WebSocket', socket.url(), null);
-    socket.on('framesent', ({ payload }) => record('WebSocket', socket.url(), payload));
+    addTransmission('WebSocket', socket.url(), null);
+    socket.on('framesent', ({ payload }) => addTransmission('WebSocket', socket.url(), payload));
   });
   return transmissions;
 }

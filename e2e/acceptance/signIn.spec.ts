@@ -4,7 +4,7 @@ import { callApi } from '../support/devApi';
 import { expect, test } from '../support/fixtures';
 import { saveWorkout } from '../support/workout';
 
-test('a newcomer signs in, trains, and finds the minutes on Home after a reload', async ({
+test('a new user signs in, trains, and finds the minutes on Home after a reload', async ({
   phone,
 }) => {
   const email = `${randomUUID()}@example.com`;

@@ -13,7 +13,7 @@ import { createFaultyDevice, faultNames } from './faultyDevice';
 
 const SESSION_COUNT = 1_000;
 const SESSIONS_PER_DAY = 4;
-/** The phone lies unused after this session, for longer than a token's 90 days. */
+/** After this session the clock advances past the token's 90-day lifetime. */
 const TOKEN_EXPIRY_SESSION_INDEX = 500;
 const TIME_ZONE = 'Europe/Berlin';
 
@@ -21,7 +21,7 @@ const [percents] = fc.sample(fc.infiniteStream(fc.noBias(fc.nat(99)), { noHistor
   seed: 1_000,
   numRuns: 1,
 });
-const drawPercent = () => percents.next().value;
+const getRandomPercent = () => percents.next().value;
 
 let server: DevServer;
 let user: DevUser;
@@ -40,7 +40,7 @@ beforeAll(async () => {
   server = await startDevServer();
   await server.setTime(timeMs);
   user = await server.createUser({ timezone: TIME_ZONE });
-  device = createFaultyDevice(server.network, drawPercent);
+  device = createFaultyDevice(server.network, getRandomPercent);
 });
 
 afterAll(async () => {
@@ -78,7 +78,7 @@ async function trainAndSave() {
   const session = buildSession({
     startedAt: new Date(timeMs).toISOString(),
     localDate: getToday(),
-    effectiveSeconds: 30 + 4 * drawPercent(),
+    effectiveSeconds: 30 + 4 * getRandomPercent(),
   });
   await runUntilComplete((sync) => sync.saveDraft(session));
   await runUntilComplete(async (sync) => {
@@ -121,13 +121,13 @@ test('1,000 sessions survive network faults and kills, none lost and none counte
   await signIn();
   while (savedSessions.length < SESSION_COUNT) {
     if (savedSessions.length === TOKEN_EXPIRY_SESSION_INDEX) await expireTokenWithPendingSessions();
-    if (drawPercent() < 10) device.isOnline = !device.isOnline;
+    if (getRandomPercent() < 10) device.isOnline = !device.isOnline;
     await trainAndSave();
     await runUntilComplete(async (sync) => {
       checkShownTotals(sync);
       await sync.sendQueue();
       checkShownTotals(sync);
-      if (drawPercent() < 25) {
+      if (getRandomPercent() < 25) {
         const progressQuery = { ...getProgressQuery(sync, user.userId), staleTime: 0 };
         await sync.queryClient.query(progressQuery).catch(noop);
         checkShownTotals(sync);

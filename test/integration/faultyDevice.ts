@@ -32,8 +32,8 @@ export const faultNames = [
   ]),
 ];
 
-/** Returns a phone whose requests fail, and whose app is killed, as `drawPercent` (0 to 99) decides. */
-export function createFaultyDevice(network: Network, drawPercent: () => number) {
+/** Returns a device with request failures and process kills driven by `getRandomPercent` (0–99). */
+export function createFaultyDevice(network: Network, getRandomPercent: () => number) {
   const disk = createMemoryStorage();
   const device = {
     hasFaults: true,
@@ -45,7 +45,7 @@ export function createFaultyDevice(network: Network, drawPercent: () => number) 
   function fetchWithFaults(request: Request): Promise<Response> {
     if (!device.hasFaults) return network.fetch(request);
     if (!device.isOnline) return networkFaults.droppedRequest();
-    const percent = drawPercent();
+    const percent = getRandomPercent();
     if (percent >= NETWORK_FAULT_PERCENT) return network.fetch(request);
     const faults = Object.entries(networkFaults);
     const [name, injectFault] = faults[percent % faults.length];
@@ -58,7 +58,7 @@ export function createFaultyDevice(network: Network, drawPercent: () => number) 
     let isKilled = false;
 
     function checkKill(faultName: string): void {
-      if (!isKilled && device.hasFaults && drawPercent() < KILL_PERCENT) {
+      if (!isKilled && device.hasFaults && getRandomPercent() < KILL_PERCENT) {
         isKilled = true;
         device.injectedFaults.add(faultName);
       }

@@ -48,7 +48,7 @@ export async function deleteToken(executor: Executor, tokenHash: string): Promis
 }
 
 /** Returns the owner of the bearer token in `authorizationHeader`, or throws `unauthorized`. */
-export async function authenticate(
+export async function authenticateCaller(
   executor: Executor,
   authorizationHeader: string | undefined,
   now: Date,

@@ -44,7 +44,7 @@ export const problemSchema = z
   })
   .meta({ id: 'Problem' });
 
-export type Problem = z.infer<typeof problemSchema>;
+type Problem = z.infer<typeof problemSchema>;
 
 type ProblemOptions = Pick<Problem, 'errors' | 'retryAfterSeconds'> & ErrorOptions;
 

@@ -1,7 +1,7 @@
 import express, { type IRouter, type Request, type Response } from 'express';
 import type { z } from 'zod';
 
-import { authenticate, type Caller } from '../auth/tokens';
+import { authenticateCaller, type Caller } from '../auth/tokens';
 import type { AppContext } from '../context';
 import type { Operation } from './operation';
 import { parseInput } from './validation';
@@ -38,7 +38,7 @@ export function defineRoute<Op extends Operation>(
       const now = context.clock.getTime();
       const caller = operation.isPublic
         ? undefined
-        : await authenticate(context.database, request.headers.authorization, now);
+        : await authenticateCaller(context.database, request.headers.authorization, now);
       const params = operation.params && parseInput(operation.params, request.params);
       const query = operation.query && parseInput(operation.query, request.query);
       const body = operation.body && parseInput(operation.body, request.body);

@@ -15,9 +15,9 @@ import {
   deleteMembership,
   getMember,
   insertMembership,
-  lockRoster,
+  lockTeam,
   setIsOwner,
-  type Roster,
+  type TeamState,
 } from './memberships';
 import type { NewTeam, Team } from './schemas';
 
@@ -46,12 +46,12 @@ async function retryOnInviteCodeConflict(run: () => Promise<Team>): Promise<Team
 /** Applies the owner's `change` to the locked team, and returns the result. */
 function changeTeam(
   { database, callerId, teamId, now }: TeamCommand,
-  change: (transaction: Transaction, roster: Roster) => Promise<void>,
+  change: (transaction: Transaction, teamState: TeamState) => Promise<void>,
 ): Promise<Team> {
   return runUserTransaction(database, callerId, async (transaction) => {
-    const roster = await lockRoster(transaction, teamId);
-    assertOwner(roster, callerId);
-    await change(transaction, roster);
+    const teamState = await lockTeam(transaction, teamId);
+    assertOwner(teamState, callerId);
+    await change(transaction, teamState);
     return getTeam(transaction, callerId, teamId, now);
   });
 }
@@ -95,14 +95,14 @@ export function updateTeam(
   });
 }
 
-async function replaceInviteCode(transaction: Transaction, roster: Roster): Promise<void> {
+async function replaceInviteCode(transaction: Transaction, teamState: TeamState): Promise<void> {
   const inviteCode = generateCode();
   const { rowCount } = await transaction
     .update(teams)
     .set({ inviteCode })
-    .where(and(eq(teams.id, roster.teamId), ne(teams.inviteCode, inviteCode)));
+    .where(and(eq(teams.id, teamState.teamId), ne(teams.inviteCode, inviteCode)));
   // The draw repeated the current code, which must stop working.
-  if (rowCount === 0) await replaceInviteCode(transaction, roster);
+  if (rowCount === 0) await replaceInviteCode(transaction, teamState);
 }
 
 export function regenerateInviteCode(command: TeamCommand): Promise<Team> {
@@ -110,8 +110,8 @@ export function regenerateInviteCode(command: TeamCommand): Promise<Team> {
 }
 
 export function transferOwnership(command: TeamCommand, userId: string): Promise<Team> {
-  return changeTeam(command, async (transaction, roster) => {
-    const successor = getMember(roster, userId);
+  return changeTeam(command, async (transaction, teamState) => {
+    const successor = getMember(teamState, userId);
     await setIsOwner(transaction, command.callerId, false);
     await setIsOwner(transaction, successor.id, true);
   });
@@ -123,16 +123,16 @@ export function removeMember(
   userId: string,
 ): Promise<void> {
   return runUserTransaction(database, callerId, async (transaction) => {
-    const roster = await lockRoster(transaction, teamId);
-    if (userId !== callerId) assertOwner(roster, callerId);
-    await deleteMembership(transaction, roster, getMember(roster, userId), now);
+    const teamState = await lockTeam(transaction, teamId);
+    if (userId !== callerId) assertOwner(teamState, callerId);
+    await deleteMembership(transaction, teamState, getMember(teamState, userId), now);
   });
 }
 
 export function deleteTeam({ database, callerId, teamId, now }: TeamCommand): Promise<void> {
   return runUserTransaction(database, callerId, async (transaction) => {
-    const roster = await lockRoster(transaction, teamId);
-    assertOwner(roster, callerId);
-    await deleteLockedTeam(transaction, roster, now);
+    const teamState = await lockTeam(transaction, teamId);
+    assertOwner(teamState, callerId);
+    await deleteLockedTeam(transaction, teamState, now);
   });
 }

@@ -7,7 +7,7 @@ import { runUserTransaction, type User } from '../profiles/users';
 import type { RateLimiter } from '../rateLimiter';
 import { MAX_TEAM_MEMBERS } from '../rules/teams';
 import { getTeam } from './getTeam';
-import { assertNoTeam, getRoster, insertMembership, type Roster } from './memberships';
+import { assertNoTeam, getTeamState, insertMembership, type TeamState } from './memberships';
 import type { Team, TeamPreview } from './schemas';
 
 /** Returns the team that `userId` may join with `inviteCode`. A transaction keeps it locked. */
@@ -15,7 +15,7 @@ async function getJoinableTeam(
   executor: Executor,
   userId: string,
   inviteCode: string,
-): Promise<{ name: string; roster: Roster }> {
+): Promise<{ name: string; teamState: TeamState }> {
   await assertNoTeam(executor, userId);
   const [team] = await executor
     .select({ id: teams.id, name: teams.name })
@@ -23,9 +23,9 @@ async function getJoinableTeam(
     .where(eq(teams.inviteCode, inviteCode))
     .for('update');
   if (!team) throw new ProblemError('inviteCodeNotFound');
-  const roster = await getRoster(executor, team.id);
-  if (roster.members.length >= MAX_TEAM_MEMBERS) throw new ProblemError('teamFull');
-  return { name: team.name, roster };
+  const teamState = await getTeamState(executor, team.id);
+  if (teamState.members.length >= MAX_TEAM_MEMBERS) throw new ProblemError('teamFull');
+  return { name: team.name, teamState };
 }
 
 export async function previewInvite(
@@ -33,8 +33,8 @@ export async function previewInvite(
   userId: string,
   inviteCode: string,
 ): Promise<TeamPreview> {
-  const { name, roster } = await getJoinableTeam(database, userId, inviteCode);
-  return { name, memberCount: roster.members.length };
+  const { name, teamState } = await getJoinableTeam(database, userId, inviteCode);
+  return { name, memberCount: teamState.members.length };
 }
 
 export function acceptInvite(
@@ -44,9 +44,9 @@ export function acceptInvite(
   now: Date,
 ): Promise<Team> {
   return runUserTransaction(database, user.id, async (transaction) => {
-    const { roster } = await getJoinableTeam(transaction, user.id, inviteCode);
-    await insertMembership(transaction, roster, user, now);
-    return getTeam(transaction, user.id, roster.teamId, now);
+    const { teamState } = await getJoinableTeam(transaction, user.id, inviteCode);
+    await insertMembership(transaction, teamState, user, now);
+    return getTeam(transaction, user.id, teamState.teamId, now);
   });
 }
 

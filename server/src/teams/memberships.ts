@@ -12,13 +12,13 @@ export interface Member extends User {
   isOwner: boolean;
 }
 
-export interface Roster {
+export interface TeamState {
   teamId: string;
   /** Longest-standing first. */
   members: Member[];
 }
 
-export async function getRoster(executor: Executor, teamId: string): Promise<Roster> {
+export async function getTeamState(executor: Executor, teamId: string): Promise<TeamState> {
   const members = await executor
     .select({
       ...userColumns,
@@ -34,21 +34,21 @@ export async function getRoster(executor: Executor, teamId: string): Promise<Ros
 }
 
 /** Locks the team, which every change to its members requires. A deleted team has no members. */
-export async function lockRoster(transaction: Transaction, teamId: string): Promise<Roster> {
+export async function lockTeam(transaction: Transaction, teamId: string): Promise<TeamState> {
   await transaction.select({ id: teams.id }).from(teams).where(eq(teams.id, teamId)).for('update');
   // A separate statement sees the changes of the transaction that held the lock before.
-  return getRoster(transaction, teamId);
+  return getTeamState(transaction, teamId);
 }
 
 /** Returns the member `userId`, or throws `notFound`. */
-export function getMember({ members }: Roster, userId: string): Member {
+export function getMember({ members }: TeamState, userId: string): Member {
   const member = members.find(({ id }) => id === userId);
   if (!member) throw new ProblemError('notFound');
   return member;
 }
 
-export function assertOwner(roster: Roster, userId: string): void {
-  if (!getMember(roster, userId).isOwner) throw new ProblemError('ownerRequired');
+export function assertOwner(teamState: TeamState, userId: string): void {
+  if (!getMember(teamState, userId).isOwner) throw new ProblemError('ownerRequired');
 }
 
 async function findTeamId(executor: Executor, userId: string): Promise<string | undefined> {
@@ -103,7 +103,7 @@ async function ensureDistinctAvatarColor(
 /** Adds `user` to a locked team. Its first member is its owner. */
 export async function insertMembership(
   transaction: Transaction,
-  { teamId, members }: Roster,
+  { teamId, members }: TeamState,
   user: User,
   now: Date,
 ): Promise<void> {
@@ -120,7 +120,7 @@ export async function insertMembership(
 
 export async function deleteLockedTeam(
   transaction: Transaction,
-  { teamId, members }: Roster,
+  { teamId, members }: TeamState,
   now: Date,
 ): Promise<void> {
   await transaction.delete(teams).where(eq(teams.id, teamId));
@@ -130,12 +130,12 @@ export async function deleteLockedTeam(
 /** Removes `member` from a locked team, passing on ownership or deleting the emptied team. */
 export async function deleteMembership(
   transaction: Transaction,
-  roster: Roster,
+  teamState: TeamState,
   member: Member,
   now: Date,
 ): Promise<void> {
-  const successor = roster.members.find(({ id }) => id !== member.id);
-  if (!successor) return deleteLockedTeam(transaction, roster, now);
+  const successor = teamState.members.find(({ id }) => id !== member.id);
+  if (!successor) return deleteLockedTeam(transaction, teamState, now);
 
   await transaction.delete(memberships).where(eq(memberships.userId, member.id));
   await moveCurrentRecords(transaction, member, null, now);
@@ -150,8 +150,8 @@ export async function leaveCurrentTeam(
 ): Promise<void> {
   const teamId = await findTeamId(transaction, userId);
   if (!teamId) return;
-  const roster = await lockRoster(transaction, teamId);
+  const teamState = await lockTeam(transaction, teamId);
   // The owner may have removed the user while this transaction waited for the lock.
-  const member = roster.members.find(({ id }) => id === userId);
-  if (member) await deleteMembership(transaction, roster, member, now);
+  const member = teamState.members.find(({ id }) => id === userId);
+  if (member) await deleteMembership(transaction, teamState, member, now);
 }

@@ -14,7 +14,7 @@ export const documentedRoutes = Object.fromEntries(
   ),
 );
 
-export interface RequestParts {
+interface RequestParts {
   params?: Record<string, string>;
   query?: Record<string, unknown>;
   body?: object | string;
