@@ -28,7 +28,7 @@ export function TeamTrendCard({ team, variant }: TeamTrendCardProps): ReactNode 
       value: memberMinutes,
       color: isToday ? 'accent' : 'accentDimmed',
       label: isToday ? 'Today' : formatDate(localDate, 'weekday'),
-      unit: isToday ? 'min' : undefined,
+      unit: isToday && !isNarrowScreen ? 'min' : undefined,
       isEmphasized: isToday,
     };
   });
