@@ -63,6 +63,24 @@ export function createWalkingPose(depth: number): FigurePose {
   return { ...standingPoses.side, leftLeg: createLeg(depth), rightLeg: createLeg(1 - depth) };
 }
 
+/** A lunge whose feet stay apart, so that both knees are still bent by 38° at the top. */
+export function createStationaryLungePose(depth: number): FigurePose {
+  return {
+    ...standingPoses.side,
+    rightLeg: [interpolate(42, 87, depth), interpolate(4, -7, depth), 0],
+    leftLeg: [interpolate(-16, -10, depth), interpolate(-54, -95, depth), -60],
+  };
+}
+
+/** Running on the spot: one knee rises while the other bends to absorb the landing. */
+export function createRunningPose(depth: number): FigurePose {
+  return {
+    ...standingPoses.side,
+    rightLeg: [90 * depth, -15 * depth, 0],
+    leftLeg: [5 * depth, -35 * depth, 0],
+  };
+}
+
 /** Lies straight on the floor: face down at `torsoDegrees` 90, and face up at -90. */
 export function createLyingPose(torsoDegrees: 90 | -90): FigurePose {
   const limb: LimbAngles = [-torsoDegrees, -torsoDegrees, -torsoDegrees];

@@ -113,6 +113,14 @@ export function rollCamera(scene: Scene, degrees: number): Scene {
   });
 }
 
+/** Returns `scene` with its horizontal lengths shortened as in a view from `degrees` off axis. */
+export function foreshortenScene(scene: Scene, degrees: number): Scene {
+  const scale = Math.cos((degrees * Math.PI) / 180);
+  return mapKeypoints(scene, ({ x }, _, { widthPixels }) => ({
+    x: widthPixels / 2 + scale * (x - widthPixels / 2),
+  }));
+}
+
 export function layPhoneOnSide(scene: Scene): Scene {
   return mapFrames(scene, (frame) => ({ ...frame, isDeviceUpright: false }));
 }

@@ -32,6 +32,8 @@ interface BaseDefinition {
   posture: readonly PostureRule[];
   /** The measured angle, in degrees, that a rep must pass or that a hold must stay beyond. */
   rangeThreshold: number;
+  /** Which side of `rangeThreshold` is the end position of a rep, or the held position. */
+  rangeLimit: 'atLeast' | 'atMost';
   /** The cue while `rangeThreshold` is not reached. */
   rangeCue: Prompt;
 }
@@ -40,7 +42,10 @@ export interface RepDefinition extends BaseDefinition {
   mode: 'reps';
   /** One measure, or one for each limb that counts its own reps. */
   measures: readonly Measure[];
-  /** The measured angle, in degrees, beyond which the body is in the start position. */
+  /**
+   * The measured angle, in degrees, beyond which the body is in the start position. It may lie past
+   * `rangeThreshold`, because a rep must also travel from the user's own start and back.
+   */
   startThreshold: number;
   /** Rules that must be met in one frame past `rangeThreshold`. They tell exercises apart. */
   endPosition: readonly EndRule[];
@@ -51,8 +56,6 @@ export interface RepDefinition extends BaseDefinition {
 export interface HoldDefinition extends BaseDefinition {
   mode: 'hold';
   measure: Measure;
-  /** Which side of `rangeThreshold` is the held position. */
-  rangeLimit: 'atLeast' | 'atMost';
 }
 
 export type ExerciseDefinition = RepDefinition | HoldDefinition;

@@ -2,6 +2,7 @@ import { type Exercise, exercises } from '@rules/exercises';
 import {
   createReps,
   createStill,
+  foreshortenScene,
   type FrameOptions,
   rollCamera,
   type Scene,
@@ -34,6 +35,7 @@ describe.each<[string, (exercise: Exercise) => Scene]>([
   ['mirrored', (exercise) => createWorkout(exercise, { facing: 'left' })],
   ['at half the size', (exercise) => createWorkout(exercise, { pixelsPerCm: 1.7 })],
   ['turned by 45°', (exercise) => createWorkout(exercise, { shoulderWidthRatio: 0.4 })],
+  ['foreshortened as at 45°', (exercise) => foreshortenScene(createWorkout(exercise), 45)],
   ['rolled clockwise', (exercise) => rollCamera(createWorkout(exercise), 8)],
   ['rolled anticlockwise', (exercise) => rollCamera(createWorkout(exercise), -8)],
 ])('%s', (_, createScene) => {

@@ -5,13 +5,22 @@ import {
   createArmRaisePose,
   createKneePushUpPose,
   createLyingPose,
+  createRunningPose,
   createStandingCurlPose,
+  createStationaryLungePose,
   createWalkingPose,
   pikedPlankPose,
   uprightKneelPose,
   withLegs,
 } from '@test/poses/customPoses';
-import { createCycles, createReps, createStill, type Scene } from '@test/poses/scenes';
+import {
+  createCycles,
+  createReps,
+  createStill,
+  foreshortenScene,
+  rollCamera,
+  type Scene,
+} from '@test/poses/scenes';
 import { startSession } from '@test/poses/SessionDriver';
 
 import { getExercisePose, standingPoses } from '@/components/figure/exercisePoses';
@@ -33,6 +42,26 @@ test('counts no push-up for walking in, kneeling and getting into position', () 
 
 test('counts knee push-ups', () => {
   const session = startSession('pushUp').play(createCycles(createKneePushUpPose, 5));
+
+  expect(session.result.reps).toBe(5);
+});
+
+test.each([-8, 8])('counts knee push-ups seen at 45° by a phone rolled by %i°', (rollDegrees) => {
+  const obliqueScene = foreshortenScene(createCycles(createKneePushUpPose, 5), 45);
+
+  const session = startSession('pushUp').play(rollCamera(obliqueScene, rollDegrees));
+
+  expect(session.result.reps).toBe(5);
+});
+
+test('counts lunges whose feet stay apart between reps', () => {
+  const session = startSession('lunge').play(createCycles(createStationaryLungePose, 5));
+
+  expect(session.result.reps).toBe(5);
+});
+
+test('counts chair dips that turn without locking the elbows', () => {
+  const session = startSession('chairDip').play(createReps('chairDip', 5, { minDepth: 0.12 }));
 
   expect(session.result.reps).toBe(5);
 });
@@ -87,6 +116,7 @@ describe.each<[Exercise, string, string, Scene]>([
   ],
   ['highKnees', 'walking', 'Lift your knees higher', createCycles(createWalkingPose, 4)],
   ['lunge', 'squatting', 'Take a longer step', createReps('squat', 4)],
+  ['lunge', 'running on the spot', 'Go lower', createCycles(createRunningPose, 4)],
   ['squat', 'lunging', 'Feet side by side', createReps('lunge', 4)],
   ['squat', 'stopping short', 'Go lower', createReps('squat', 4, { maxDepth: 0.45 })],
   [

@@ -9,7 +9,7 @@ import {
   getTorsoTiltDegrees,
 } from './measures';
 
-/** A wall push-up or a dip leans up to 30°, and the top of a knee push-up about 55°. */
+/** A wall push-up or a dip leans up to 30°, and a plank on the hands 60° or more. */
 const MAX_UPRIGHT_TILT_DEGREES = 45;
 
 /** A deep squat leans 45°, and more with long thighs or a tilted phone. */
@@ -19,9 +19,6 @@ const MAX_STANDING_TILT_DEGREES = 70;
 // can exceed one of these limits, but not both.
 const MIN_SPLIT_WIDTH_TORSOS = 0.7;
 const MIN_SPLIT_SPREAD_DEGREES = 40;
-
-/** Sitting down on a high seat, seen obliquely, lowers the hips by as little as 0.2 torsos. */
-const MIN_HIP_DROP_TORSOS = 0.08;
 
 /** A moderate dip lowers the shoulders by 0.2 torsos, and keypoint jitter is about 0.03. */
 const MIN_SHOULDER_DROP_TORSOS = 0.08;
@@ -50,11 +47,13 @@ export const chestUpRule: PostureRule = {
 };
 
 /** Tells bending the knees under the body from lifting a foot. */
-export const hipDropRule: EndRule = {
-  isMet: (body, startBody) =>
-    getHipHeightTorsos(startBody) - getHipHeightTorsos(body) >= MIN_HIP_DROP_TORSOS,
-  cue: goLowerCue,
-};
+export function createHipDropRule(minDropTorsos: number): EndRule {
+  return {
+    isMet: (body, startBody) =>
+      getHipHeightTorsos(startBody) - getHipHeightTorsos(body) >= minDropTorsos,
+    cue: goLowerCue,
+  };
+}
 
 function getShoulderHeightTorsos(body: Body): number {
   return getHeightTorsos(body, body.near.shoulder, body.near.knee);

@@ -8,7 +8,7 @@ const MIN_REP_TRAVEL_DEGREES = 20;
 /** A smaller movement is fidgeting, and gets "Keep moving" instead of the exercise's cue. */
 const MIN_CUED_TRAVEL_DEGREES = 12;
 
-/** The two thresholds can be a few degrees apart, so the way back has a minimum of its own. */
+/** The two thresholds can be close or overlap, so the way back has a minimum of its own. */
 const MIN_RETURN_DEGREES = 15;
 
 /** One movement out of the start position and back. */
@@ -35,8 +35,8 @@ export function advanceAttempt(
   attempt: RepAttempt | null,
   body: Body,
 ): AttemptStep {
-  const { startThreshold, rangeThreshold } = definition;
-  const direction = Math.sign(rangeThreshold - startThreshold);
+  const { startThreshold, rangeThreshold, rangeLimit } = definition;
+  const direction = rangeLimit === 'atLeast' ? 1 : -1;
   const degrees = measure(body);
   const isAtStart = direction * (degrees - startThreshold) <= 0;
   const newAttempt = { startBody: body, maxTravelDegrees: 0, endFailure: definition.rangeCue };

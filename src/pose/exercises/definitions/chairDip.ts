@@ -30,7 +30,9 @@ export const chairDip: RepDefinition = {
     },
   ],
   measures: [getNearElbowDegrees],
-  startThreshold: 147,
+  // Quick dips turn without locking the elbows. At this angle the shoulders are 4 cm from the top.
+  startThreshold: 135,
+  rangeLimit: 'atMost',
   // Elbows that flare towards the camera look straighter: a moderate dip reads up to 142°.
   rangeThreshold: 145,
   endPosition: [shoulderDropRule],

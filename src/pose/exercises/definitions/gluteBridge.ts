@@ -40,6 +40,7 @@ export const gluteBridge: RepDefinition = {
   ],
   measures: [getHipExtensionDegrees],
   startThreshold: 152,
+  rangeLimit: 'atLeast',
   rangeThreshold: 160,
   endPosition: [
     {

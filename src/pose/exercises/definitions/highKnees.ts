@@ -39,6 +39,7 @@ export const highKnees: RepDefinition = {
   // The thighs cross at about 138°. Ending a rep there keeps two raises apart even when the model
   // assigns both to the same leg.
   startThreshold: 130,
+  rangeLimit: 'atMost',
   rangeThreshold: 125,
   endPosition: [{ isMet: isOnOneLeg, cue: kneesHigherCue }],
   rangeCue: kneesHigherCue,

@@ -18,6 +18,7 @@ export const jumpingJack: RepDefinition = {
   posture: [standingTallRule],
   measures: [getArmRaiseDegrees],
   startThreshold: 70,
+  rangeLimit: 'atLeast',
   rangeThreshold: 105,
   endPosition: [
     {

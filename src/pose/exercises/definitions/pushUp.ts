@@ -1,7 +1,10 @@
 import { createCue } from '../../prompts';
 import type { RepDefinition } from '../exerciseDefinition';
-import { getNearElbowDegrees, getHipDegrees } from '../measures';
-import { goLowerCue, isTorsoUpright, shoulderDropRule, straightenArmsCue } from '../sharedRules';
+import { getNearElbowDegrees, getHipDegrees, getTorsoTiltDegrees } from '../measures';
+import { goLowerCue, shoulderDropRule, straightenArmsCue } from '../sharedRules';
+
+/** The top of a knee push-up leans 55°, or 45° seen obliquely. A wall push-up leans up to 30°. */
+const MIN_TORSO_TILT_DEGREES = 35;
 
 /** On all fours the hips are near 90°. The line ends at the knees, so knee push-ups pass. */
 const MIN_HIP_DEGREES = 125;
@@ -14,7 +17,7 @@ export const pushUp: RepDefinition = {
   framesPerSecond: 7,
   posture: [
     {
-      isMet: (body) => !isTorsoUpright(body),
+      isMet: (body) => getTorsoTiltDegrees(body) >= MIN_TORSO_TILT_DEGREES,
       cue: createCue('posture', 'Get down on your hands'),
     },
     {
@@ -25,6 +28,7 @@ export const pushUp: RepDefinition = {
   measures: [getNearElbowDegrees],
   // Quick push-ups turn at about 150° without locking the elbows.
   startThreshold: 130,
+  rangeLimit: 'atMost',
   rangeThreshold: 110,
   endPosition: [shoulderDropRule],
   rangeCue: goLowerCue,

@@ -1,7 +1,16 @@
 import { createCue } from '../../prompts';
 import type { Measure, RepDefinition } from '../exerciseDefinition';
 import { averageSeenSides, getHipDegrees, getKneeDegrees } from '../measures';
-import { chestUpRule, goLowerCue, hipDropRule, isSplitStance, standUpCue } from '../sharedRules';
+import {
+  chestUpRule,
+  createHipDropRule,
+  goLowerCue,
+  isSplitStance,
+  standUpCue,
+} from '../sharedRules';
+
+/** Sitting down on a high seat, seen obliquely, lowers the hips by as little as 0.2 torsos. */
+const MIN_HIP_DROP_TORSOS = 0.08;
 
 /** A squat folds the hips to 120° or less. Only pushing the knees forward leaves 140°. */
 const MAX_END_HIP_DEGREES = 130;
@@ -18,9 +27,10 @@ export const squat: RepDefinition = {
   posture: [chestUpRule],
   measures: [getSeenKneeDegrees],
   startThreshold: 140,
+  rangeLimit: 'atMost',
   rangeThreshold: 110,
   endPosition: [
-    hipDropRule,
+    createHipDropRule(MIN_HIP_DROP_TORSOS),
     { isMet: (body) => !isSplitStance(body), cue: createCue('posture', 'Feet side by side') },
     {
       isMet: ({ near, far }) =>

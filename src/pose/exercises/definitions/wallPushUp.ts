@@ -64,6 +64,7 @@ export const wallPushUp: RepDefinition = {
   measures: [getNearElbowDegrees],
   // Someone who stands close to the wall starts at about 135°.
   startThreshold: 125,
+  rangeLimit: 'atMost',
   rangeThreshold: 105,
   endPosition: [
     { isMet: hasStartedAtArmsLength, cue: createCue('posture', "Stand side-on, at arm's length") },
