@@ -9,9 +9,8 @@ import type { Credentials, Services, TimePickerProps } from '@/services/services
 import { createFakeApi } from './api/createFakeApi';
 import { createMemoryStorage } from './createMemoryStorage';
 import { createTestCamera } from './createTestCamera';
+import { START_TIME } from './dates';
 
-/** Friday 22 January 2027, 07:42 in Berlin. */
-const START_TIME = '2027-01-22T06:42:00Z';
 const FRAME = { x: 0, y: 0, width: 390, height: 844 };
 export const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 

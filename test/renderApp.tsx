@@ -37,6 +37,10 @@ export async function renderApp(device: TestDevice, { user, path = '/' }: Render
   return { getPathname, unmount };
 }
 
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
 export async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushUpdates();

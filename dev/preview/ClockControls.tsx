@@ -12,20 +12,20 @@ interface ServerClock {
   offsetMs: number;
 }
 
-function adoptServerClock({ offsetMs }: ServerClock): void {
+function applyServerClock({ offsetMs }: ServerClock): void {
   if (offsetMs === useDeviceSettings.getState().clockOffsetMs) return;
   changeInBackground({ clockOffsetMs: offsetMs });
 }
 
 function setClockOffset(offsetMs: number): void {
-  void callDevApi<ServerClock>('PUT', '/clock', { offsetMs }).then(adoptServerClock);
+  void callDevApi<ServerClock>('PUT', '/clock', { offsetMs }).then(applyServerClock);
 }
 
 /** Moves the app's clock and the dev server's clock together. */
 export function ClockControls(): ReactNode {
   const { clockOffsetMs, timeZone } = useDeviceSettings();
   useEffect(() => {
-    void callDevApi<ServerClock>('GET', '/clock').then(adoptServerClock);
+    void callDevApi<ServerClock>('GET', '/clock').then(applyServerClock);
   }, []);
   return (
     <>

@@ -1,7 +1,7 @@
 import { callApi } from '../support/devApi';
 import { expect, test } from '../support/fixtures';
 import {
-  exerciseUntil,
+  runFigureUntilMinutes,
   finishWorkout,
   getLabelSelector,
   openCameraSetup,
@@ -46,7 +46,7 @@ test('check 4: stepping out of frame for 3 s shows a prompt and stops the effect
   await expect(effectiveTime).toHaveText(timeBeforeAbsence);
 
   await phone.setControl('Figure action', 'exercise');
-  await exerciseUntil(phone, 1);
+  await runFigureUntilMinutes(phone, 1);
   await expect(phone.getText('Step back into view')).toBeHidden();
 });
 

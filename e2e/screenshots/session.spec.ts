@@ -1,7 +1,7 @@
 import type { Phone } from '../support/Phone';
 import { expect, test } from '../support/screenshotFixtures';
 import {
-  exerciseUntil,
+  runFigureUntilMinutes,
   getLabelSelector,
   prepareWorkout,
   runFigureUntil,
@@ -10,7 +10,7 @@ import {
 const BANNER_SELECTOR = '#root [role="alert"]';
 
 /** Sets a control so that a prompt shows, once the figure has cleared the previous one. */
-async function causePrompt(phone: Phone, controlLabel: string, value: string) {
+async function triggerPrompt(phone: Phone, controlLabel: string, value: string) {
   await phone.setControl('Figure action', 'exercise');
   await phone.setControl('Room light', 'bright');
   await runFigureUntil(phone, `${getLabelSelector('Effective time')}[aria-label$="seconds"]`, '5');
@@ -21,24 +21,24 @@ async function causePrompt(phone: Phone, controlLabel: string, value: string) {
 test('session with reps and prompts', async ({ phone, createUser, captureState, isSmall }) => {
   await phone.launch(await createUser({ dailyMinutes: [7] }));
   await prepareWorkout(phone, isSmall ? 'Jumping jack' : 'Squat');
-  await exerciseUntil(phone, 4);
+  await runFigureUntilMinutes(phone, 4);
   await runFigureUntil(phone, getLabelSelector('Effective time: 4 minutes 18 seconds'), '5');
   await captureState('session-reps');
 
-  await causePrompt(phone, 'Figure action', isSmall ? 'standTooClose' : 'stepOut');
+  await triggerPrompt(phone, 'Figure action', isSmall ? 'standTooClose' : 'stepOut');
   await captureState('session-out-of-frame');
-  await causePrompt(phone, 'Room light', 'dim');
+  await triggerPrompt(phone, 'Room light', 'dim');
   await captureState('session-low-light');
-  await causePrompt(phone, 'Figure action', 'turn');
+  await triggerPrompt(phone, 'Figure action', 'turn');
   await captureState('session-bad-angle');
-  await causePrompt(phone, 'Figure action', 'goShallow');
+  await triggerPrompt(phone, 'Figure action', 'goShallow');
   await captureState('session-small-range');
 });
 
 test('session with a hold, the goal and pauses', async ({ phone, createUser, captureState }) => {
   await phone.launch(await createUser({ dailyMinutes: [13.5] }));
   await prepareWorkout(phone, 'Plank');
-  await exerciseUntil(phone, 1);
+  await runFigureUntilMinutes(phone, 1);
   await captureState('session-hold');
 
   await runFigureUntil(phone, BANNER_SELECTOR, '5');
@@ -50,7 +50,7 @@ test('session with a hold, the goal and pauses', async ({ phone, createUser, cap
   await captureState('session-auto-paused');
 
   await phone.setControl('Figure action', 'exercise');
-  await exerciseUntil(phone, 2);
+  await runFigureUntilMinutes(phone, 2);
   await phone.pressButton('Pause');
   await captureState('session-paused');
 

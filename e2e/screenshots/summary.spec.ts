@@ -1,6 +1,6 @@
 import { expect, test } from '../support/screenshotFixtures';
 import {
-  exerciseUntil,
+  runFigureUntilMinutes,
   getLabelSelector,
   prepareWorkout,
   runFigureUntil,
@@ -18,13 +18,13 @@ test('summary', async ({ phone, createUser, captureState, isSmall }) => {
 
   await phone.setControl('Figure action', 'exercise');
   await phone.pressButton('Keep going');
-  await exerciseUntil(phone, 2);
+  await runFigureUntilMinutes(phone, 2);
   await phone.pressButton('Finish');
   await expect(phone.getText("2 more minutes for today's goal")).toBeVisible();
   await captureState('summary-not-yet');
 
   await phone.pressButton('Keep going');
-  await exerciseUntil(phone, 4);
+  await runFigureUntilMinutes(phone, 4);
   await phone.pressButton('Finish');
   await expect(phone.getText(/^Today's goal met/)).toBeVisible();
   await captureState('summary-goal-met');

@@ -52,14 +52,14 @@ export async function prepareWorkout(phone: Phone, exerciseName?: string) {
 }
 
 /** Runs the figure until the timer shows `minutes`, which it passes by at most 12 seconds. */
-export async function exerciseUntil(phone: Phone, minutes: number) {
+export async function runFigureUntilMinutes(phone: Phone, minutes: number) {
   await runFigureUntil(phone, getLabelSelector(`Effective time: ${minutes} minute`), '60');
 }
 
 /** Does `minutes` effective minutes of squats, starting on Home and ending on Summary. */
 export async function finishWorkout(phone: Phone, minutes: number) {
   await prepareWorkout(phone);
-  await exerciseUntil(phone, minutes);
+  await runFigureUntilMinutes(phone, minutes);
   await phone.pressButton('Finish');
 }
 

@@ -6,7 +6,6 @@ export type DailyRecord = Schemas['DailyRecord'];
 export type Milestone = Schemas['Milestone'];
 export type NewSession = Schemas['NewSession'];
 export type NewTeam = Schemas['NewTeam'];
-export type PointsEntry = Schemas['PointsEntry'];
 export type PointsPage = Schemas['PointsPage'];
 export type Problem = Schemas['Problem'];
 export type ProblemCode = Schemas['ProblemCode'];

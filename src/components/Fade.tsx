@@ -14,7 +14,7 @@ export interface FadeProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** A vertical gradient of the screen colour, which dissolves what lies under it. */
+/** A vertical gradient of the screen colour, which fades out the content under it. */
 export function Fade({ edge, opacities = EASED_OPACITIES, style }: FadeProps): ReactNode {
   const palette = usePalette();
   const gradientId = useId();

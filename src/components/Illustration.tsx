@@ -9,7 +9,7 @@ import { Icon, type IconSource } from './Icon';
 const SIZE = 148;
 const CENTER = SIZE / 2;
 const ORBIT_RADIUS = 66;
-/** One dot for each place in a team. */
+/** One dot for each member slot of a team. */
 const ORBIT_DOTS = [
   { angleRadians: -1.1, radius: 6 },
   { angleRadians: 0.25, radius: 3.5 },

@@ -14,7 +14,7 @@ interface ListRowProps {
   titleColor?: ColorName;
   /** A string is set as a caption. */
   subtitle?: ReactNode;
-  /** A decoration, which gives its room to large text. */
+  /** A decoration. Omitted with large text. */
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Makes the row one button, and adds a chevron. */

@@ -11,7 +11,7 @@ import { layout, radii, useStyles, type Palette } from '@/theme';
 
 import { Card } from './Card';
 
-/** A card at least this high also gets a block in the place of its chart or list. */
+/** A card at least this high also gets a placeholder for its chart or list. */
 const MIN_BLOCK_CARD_HEIGHT = 110;
 
 /** Pulsing cards with the heights of the content that is loading. */

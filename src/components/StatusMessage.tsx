@@ -7,7 +7,7 @@ import { useHasLargeText } from './screenSize';
 import { Text } from './Text';
 
 interface StatusMessageProps {
-  /** An `Illustration` or an exercise figure. It gives its room to large text. */
+  /** An `Illustration` or an exercise figure. Omitted with large text. */
   drawing: ReactNode;
   title: string;
   message: string;
@@ -15,7 +15,7 @@ interface StatusMessageProps {
   children?: ReactNode;
 }
 
-/** Fills the place of content that is empty or could not load. */
+/** Replaces content that is empty or could not load. */
 export function StatusMessage({
   drawing,
   title,

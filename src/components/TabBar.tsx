@@ -14,10 +14,10 @@ import { Touchable } from './Touchable';
 /** In a narrower tab, "Calendar" does not fit beside its icon, so the label goes under it. */
 const MIN_INLINE_TAB_WIDTH = 104;
 
-/** Hides scrolled content beside and under the capsule, and dissolves it just above. */
+/** Hides scrolled content beside and under the capsule, and fades it out just above. */
 const BACKDROP_OPACITIES = [1, 1, 1, 1, 0.96, 0.7, 0];
 
-export interface Tab {
+interface Tab {
   label: string;
   icon: IconSource;
 }

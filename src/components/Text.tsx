@@ -6,7 +6,7 @@ import { MAX_FONT_SCALE, textStyles, usePalette, type ColorName, type TextVarian
 /** Text grows with the system setting up to this size, so that a word still fits a 320-point line. */
 const MAX_SCALED_FONT_SIZE = 42;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;

@@ -20,7 +20,7 @@ export const prompts = {
     cause: 'upperBodyCutOff',
     text: "Step back, I can't see all of you",
   },
-  offCentre: { kind: 'outOfFrame', cause: 'offCentre', text: 'Move to the middle' },
+  offCenter: { kind: 'outOfFrame', cause: 'offCenter', text: 'Move to the middle' },
   legsHidden: { kind: 'outOfFrame', cause: 'legsHidden', text: "I can't see your legs" },
   armsHidden: { kind: 'outOfFrame', cause: 'armsHidden', text: "I can't see your arms" },
   tooDark: { kind: 'lowLight', cause: 'tooDark', text: 'Turn on more light' },

@@ -1,6 +1,7 @@
 import { buildSession } from '@test/api/buildSession';
 import { getProfile } from '@test/api/fakeStore';
 import { createTestDevice } from '@test/createTestDevice';
+import { TODAY } from '@test/dates';
 import { advanceTime, flushUpdates } from '@test/renderApp';
 import { renderSyncHook } from '@test/sync/renderSyncHook';
 
@@ -10,8 +11,6 @@ import { useMonth } from './useMonth';
 import { usePoints } from './usePoints';
 import { useProfile } from './useProfile';
 import { useOwnProgress } from './useProgress';
-
-const TODAY = '2027-01-22';
 
 let device;
 let user;

@@ -1,6 +1,7 @@
 import { buildSession } from '@test/api/buildSession';
 import { issueToken } from '@test/api/fakeStore';
-import { createSyncFixture, TODAY } from '@test/sync/createSyncFixture';
+import { TODAY } from '@test/dates';
+import { createSyncFixture } from '@test/sync/createSyncFixture';
 import { fetchOwnData } from '@test/sync/ownData';
 
 const session = buildSession({ localDate: TODAY });

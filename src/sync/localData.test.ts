@@ -1,5 +1,6 @@
 import { buildSession } from '@test/api/buildSession';
-import { createSyncFixture, TODAY, YESTERDAY } from '@test/sync/createSyncFixture';
+import { TODAY, YESTERDAY } from '@test/dates';
+import { createSyncFixture } from '@test/sync/createSyncFixture';
 import { fetchOwnData } from '@test/sync/ownData';
 
 import { ownKeys } from './cache/queryKeys';

@@ -1,6 +1,7 @@
 import { buildSession } from '@test/api/buildSession';
 import { createProblemResponse } from '@test/api/responses';
-import { createSyncFixture, TODAY, YESTERDAY } from '@test/sync/createSyncFixture';
+import { TODAY, YESTERDAY } from '@test/dates';
+import { createSyncFixture } from '@test/sync/createSyncFixture';
 import { readOwnData } from '@test/sync/ownData';
 
 const session = buildSession({ localDate: TODAY });

@@ -9,7 +9,7 @@ type SessionIdentity = Pick<NewSession, 'id' | 'startedAt' | 'localDate'>;
 
 const UUID_BYTE_COUNT = 16;
 
-/** Returns the fields that a session starting now keeps for good. Id order is time order. */
+/** Returns the immutable fields of a session that starts now. Id order is time order. */
 export function createSessionIdentity(clock: Clock): SessionIdentity {
   const timeMs = clock.getTimeMs();
   return {

@@ -1,11 +1,11 @@
 import { buildSession } from '@test/api/buildSession';
 import { createTestDevice } from '@test/createTestDevice';
+import { TODAY } from '@test/dates';
 import { flushUpdates } from '@test/renderApp';
 import { renderSyncHook } from '@test/sync/renderSyncHook';
 
 import { useDuePoster, useMilestones } from './useMilestones';
 
-const TODAY = '2027-01-22';
 const MILESTONE_ID = `streak-7-${TODAY}`;
 
 let device;

@@ -1,10 +1,9 @@
 import { buildSession } from '@test/api/buildSession';
 import { createTestDevice } from '@test/createTestDevice';
+import { TODAY } from '@test/dates';
 import { renderSyncHook } from '@test/sync/renderSyncHook';
 
 import { useOwnProgress, useProgress, useSessionOutcome } from './useProgress';
-
-const TODAY = '2027-01-22';
 
 let device;
 let user;

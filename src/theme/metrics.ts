@@ -5,8 +5,7 @@ export const spacing = {
   md: 16,
   lg: 20,
   xl: 24,
-  xxl: 32,
-  xxxl: 48,
+  xxl: 48,
 } as const;
 
 export const radii = { sm: 12, md: 16, lg: 20, xl: 28, pill: 999 } as const;

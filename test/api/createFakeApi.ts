@@ -23,8 +23,6 @@ type Fault = ProblemCode | 'unreachable' | 'lostReply' | 'captivePortal';
 /** An operation, or '*' for all of them. */
 type Target = OperationId | '*';
 
-export type FakeApi = ReturnType<typeof createFakeApi>;
-
 /** Returns an in-memory Tallyfive API. It applies the shared rules, and validates no input. */
 export function createFakeApi(clock: Clock) {
   const store = createFakeStore(clock);

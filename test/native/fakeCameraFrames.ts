@@ -14,7 +14,7 @@ const BACKGROUND_LEVEL = 128;
 /** Where the upright scene shows its red, green and blue dot, as fractions of its size. */
 export const markerPositions = {
   top: { x: 0.45, y: 0.15 },
-  centre: { x: 0.45, y: 0.5 },
+  center: { x: 0.45, y: 0.5 },
   right: { x: 0.8, y: 0.5 },
 };
 

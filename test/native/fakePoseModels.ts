@@ -16,7 +16,7 @@ function locateMarkers(input: ArrayBuffer, sizePixels: number) {
   // fast-tflite ignores an input of the wrong size without an error.
   expect(values.length).toBe(sizePixels * sizePixels * 3);
 
-  const [top, centre, right] = [0, 1, 2].map((channel) => {
+  const [top, center, right] = [0, 1, 2].map((channel) => {
     const sum = { x: 0, y: 0, pixelCount: 0 };
     for (let index = 0; index < sizePixels * sizePixels; index += 1) {
       if (values[index * 3 + channel] !== 1) continue;
@@ -26,27 +26,27 @@ function locateMarkers(input: ArrayBuffer, sizePixels: number) {
     }
     return [sum.x / sum.pixelCount, sum.y / sum.pixelCount];
   });
-  return { top, centre, right };
+  return { top, center, right };
 }
 
 function runDetector(input: ArrayBuffer) {
-  const { top, centre } = locateMarkers(input, 224);
-  const [hipCentre, scalePoint] = [centre, top].map((point) =>
+  const { top, center } = locateMarkers(input, 224);
+  const [hipCenter, scalePoint] = [center, top].map((point) =>
     point.map((pixels) => pixels - FIRST_ANCHOR_PIXELS),
   );
-  return createDetectorOutputs({ anchorIndex: 0, hipCentre, scalePoint });
+  return createDetectorOutputs({ anchorIndex: 0, hipCenter, scalePoint });
 }
 
 function runLandmarkModel(input: ArrayBuffer, bodyPoints: Point[]) {
-  const { top, centre, right } = locateMarkers(input, 256);
-  const { top: sceneTop, centre: sceneCentre, right: sceneRight } = markerPositions;
+  const { top, center, right } = locateMarkers(input, 256);
+  const { top: sceneTop, center: sceneCenter, right: sceneRight } = markerPositions;
 
   const outputs = createLandmarkOutputs();
   const landmarks = new Float32Array(outputs[0]);
-  [...bodyPoints, sceneCentre, sceneTop].forEach(({ x, y }, index) => {
-    const rightRatio = (x - sceneCentre.x) / (sceneRight.x - sceneCentre.x);
-    const topRatio = (y - sceneCentre.y) / (sceneTop.y - sceneCentre.y);
-    const position = centre.map(
+  [...bodyPoints, sceneCenter, sceneTop].forEach(({ x, y }, index) => {
+    const rightRatio = (x - sceneCenter.x) / (sceneRight.x - sceneCenter.x);
+    const topRatio = (y - sceneCenter.y) / (sceneTop.y - sceneCenter.y);
+    const position = center.map(
       (origin, axis) =>
         origin + rightRatio * (right[axis] - origin) + topRatio * (top[axis] - origin),
     );

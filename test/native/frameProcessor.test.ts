@@ -18,7 +18,7 @@ const RESIZE_PLUGIN_FILE = 'node_modules/vision-camera-resize-plugin/src/index.t
 const CAMERA_FRAMES_PER_SECOND = 30;
 
 /** Any rotation or mirroring moves this point. */
-const OFF_CENTRE_POINT = { x: 0.8, y: 0.3 };
+const OFF_CENTER_POINT = { x: 0.8, y: 0.3 };
 
 const modulesByPlatform: Record<string, ReleaseModules> = {};
 
@@ -44,7 +44,7 @@ function startCamera({ platform = 'android', ...initialOptions } = {}) {
     'vision-camera-resize-plugin': () => loadModule(RESIZE_PLUGIN_FILE),
     react: () => ({}),
   });
-  const scene = { bodyPoints: Array(33).fill(OFF_CENTRE_POINT) };
+  const scene = { bodyPoints: Array(33).fill(OFF_CENTER_POINT) };
   const models = createFakePoseModels(scene);
   const analyzer = loadModule(ANALYZER_FILE).createFrameAnalyzer(models);
   const clock = { timeMs: 1000 };
@@ -78,7 +78,7 @@ function startCamera({ platform = 'android', ...initialOptions } = {}) {
 }
 
 function getKeypointErrorPixels({ keypoints: [{ x, y }], widthPixels, heightPixels }) {
-  return Math.hypot(x - OFF_CENTRE_POINT.x * widthPixels, y - OFF_CENTRE_POINT.y * heightPixels);
+  return Math.hypot(x - OFF_CENTER_POINT.x * widthPixels, y - OFF_CENTER_POINT.y * heightPixels);
 }
 
 // Android: Frame.java and Orientation.kt. iOS: the meaning of AVCaptureVideoOrientation. An

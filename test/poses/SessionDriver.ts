@@ -8,7 +8,7 @@ import type { SessionAction, SessionEvent, SessionState } from '@/pose/session/s
 import type { Scene } from './scenes';
 
 /** Plays scenes to the session machine, and records each event with the time of its frame. */
-export class SessionDriver {
+class SessionDriver {
   state: SessionState;
   /** Null follows the rate that the machine asks for, as a camera does. */
   frameIntervalMs: number | null = 100;

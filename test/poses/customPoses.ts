@@ -4,11 +4,11 @@ import { interpolate } from '@/components/figure/geometry';
 import type { FigurePose, LimbAngles } from '@/components/figure/skeleton';
 import { solvePose } from '@/components/figure/solvePose';
 
-function withArms(pose: FigurePose, arm: LimbAngles): FigurePose {
+function replaceArms(pose: FigurePose, arm: LimbAngles): FigurePose {
   return { ...pose, leftArm: arm, rightArm: arm };
 }
 
-export function withLegs(pose: FigurePose, leg: LimbAngles): FigurePose {
+export function replaceLegs(pose: FigurePose, leg: LimbAngles): FigurePose {
   return { ...pose, leftLeg: leg, rightLeg: leg };
 }
 
@@ -26,7 +26,7 @@ function createKneelingPose(torsoDegrees: number, thighDegrees: number, handX: n
   });
 }
 
-export const uprightKneelPose = withArms(createKneelingPose(0, 0, 0), [0, 90, 90]);
+export const uprightKneelPose = replaceArms(createKneelingPose(0, 0, 0), [0, 90, 90]);
 
 export function createAllFoursPose(depth: number): FigurePose {
   return createKneelingPose(interpolate(79, 105, depth), 0, 15);
@@ -38,12 +38,12 @@ export function createKneePushUpPose(depth: number): FigurePose {
 }
 
 export function createStandingCurlPose(depth: number): FigurePose {
-  return withArms(standingPoses.side, [0, 130 * depth, 130 * depth]);
+  return replaceArms(standingPoses.side, [0, 130 * depth, 130 * depth]);
 }
 
 /** Pushes the hands out at chest height and pulls them back, with no wall to lean on. */
 export function createAirPushPose(depth: number): FigurePose {
-  return withArms(standingPoses.side, [
+  return replaceArms(standingPoses.side, [
     interpolate(85, 0, depth),
     interpolate(88, 125, depth),
     180,
@@ -51,7 +51,7 @@ export function createAirPushPose(depth: number): FigurePose {
 }
 
 export function createArmRaisePose(depth: number): FigurePose {
-  return withArms(standingPoses.front, getExercisePose('jumpingJack', depth).leftArm);
+  return replaceArms(standingPoses.front, getExercisePose('jumpingJack', depth).leftArm);
 }
 
 export function createWalkingPose(depth: number): FigurePose {
@@ -85,10 +85,10 @@ export function createRunningPose(depth: number): FigurePose {
 export function createLyingPose(torsoDegrees: 90 | -90): FigurePose {
   const limb: LimbAngles = [-torsoDegrees, -torsoDegrees, -torsoDegrees];
   const pose = { ...standingPoses.side, torsoDegrees, headDegrees: torsoDegrees };
-  return withArms(withLegs({ ...pose, pelvis: { x: 0, y: -10 } }, limb), limb);
+  return replaceArms(replaceLegs({ ...pose, pelvis: { x: 0, y: -10 } }, limb), limb);
 }
 
-export const pikedPlankPose = withLegs(
+export const pikedPlankPose = replaceLegs(
   { ...getExercisePose('plank', 1), pelvis: { x: 0, y: -62 }, torsoDegrees: 125 },
   [-52, -52, -50],
 );

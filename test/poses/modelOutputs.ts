@@ -5,21 +5,21 @@ interface Detection {
   anchorIndex?: number;
   logit?: number;
   /** Offsets from the anchor. */
-  hipCentre?: InputPoint;
+  hipCenter?: InputPoint;
   scalePoint?: InputPoint;
 }
 
 /** The first anchor of the middle cell of the 7×7 grid, which is the centre of the input. */
-const CENTRE_ANCHOR_INDEX = 28 * 28 * 2 + 14 * 14 * 2 + 24 * 6;
+const CENTER_ANCHOR_INDEX = 28 * 28 * 2 + 14 * 14 * 2 + 24 * 6;
 
 export function createDetectorOutputs({
-  anchorIndex = CENTRE_ANCHOR_INDEX,
+  anchorIndex = CENTER_ANCHOR_INDEX,
   logit = 5,
-  hipCentre = [0, 0],
+  hipCenter = [0, 0],
   scalePoint = [0, -56],
 }: Detection = {}): ArrayBuffer[] {
   const values = new Float32Array(2254 * 12);
-  values.set([...hipCentre, ...scalePoint], anchorIndex * 12 + 4);
+  values.set([...hipCenter, ...scalePoint], anchorIndex * 12 + 4);
   const logits = new Float32Array(2254).fill(-10);
   logits[anchorIndex] = logit;
   return [values.buffer, logits.buffer];

@@ -1,14 +1,13 @@
 import { buildSession, type SessionFields } from '@test/api/buildSession';
 import type { FakeUserFields } from '@test/api/fakeStore';
 import { createTestDevice } from '@test/createTestDevice';
+import { TODAY } from '@test/dates';
 import { flushUpdates, renderApp } from '@test/renderApp';
 
 import { createLocalActions } from '@/sync/localActions';
 import { loadLocalData } from '@/sync/localData';
 import { createUserStorage } from '@/sync/storage/userStorage';
 
-export const TODAY = '2027-01-22';
-export const YESTERDAY = '2027-01-21';
 export const GOAL_SECONDS = 15 * 60;
 
 /** Returns a device with one user, whose history a test builds before it calls `launchApp`. */

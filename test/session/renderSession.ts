@@ -3,11 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createTestDevice, type TestDevice } from '../createTestDevice';
+import { TODAY } from '../dates';
 import { advanceTime, pressButton, renderApp } from '../renderApp';
 import { createActivityFrame, type Activity } from './activityFrames';
-
-/** The date of the test device's clock. */
-export const TODAY = '2027-01-22';
 
 const FRAME_INTERVAL_MS = 100;
 /** Three seconds of passing checks, the countdown, and the frame that starts the session. */
@@ -74,6 +72,6 @@ export async function renderSummary(effectiveSeconds: number, options?: SessionO
 }
 
 /** Sends the navigation action that Android's back gesture and iOS's swipe both end in. */
-export async function goBack() {
+export async function dispatchBackAction() {
   await act(async () => router.back());
 }

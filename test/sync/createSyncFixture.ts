@@ -2,10 +2,8 @@ import { loadSync, type Sync } from '@/sync/loadSync';
 
 import { createFakeApi } from '../api/createFakeApi';
 import { createMemoryStorage } from '../createMemoryStorage';
+import { TODAY } from '../dates';
 import { fetchOwnData } from './ownData';
-
-export const TODAY = '2027-01-22';
-export const YESTERDAY = '2027-01-21';
 
 /** Returns a user, a disk and the fake API, for tests of src/sync without React. */
 export function createSyncFixture() {

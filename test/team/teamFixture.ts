@@ -5,8 +5,7 @@ import type { FakeUser } from '../api/fakeStore';
 import { addMember, addTeam } from '../api/fakeTeams';
 import type { OperationId } from '../api/routes';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
-
-export const TODAY = '2027-01-22';
+import { TODAY } from '../dates';
 
 export const namesInOtherScripts = ['🏃‍♀️ Zoë', 'فريق الصباح', '早起小队', `"O'Neil"`, '<b>Bo</b>'];
 

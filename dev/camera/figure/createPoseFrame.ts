@@ -28,7 +28,7 @@ export interface PoseFrameOptions extends Partial<FigurePlacement> {
 }
 
 /** A 9:16 frame that contains every exercise, since each is centred near `x = 0`. */
-export const defaultPlacement: FigurePlacement = {
+const defaultPlacement: FigurePlacement = {
   widthPixels: 720,
   heightPixels: 1280,
   originXPixels: 360,

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 
 import type { PoseCameraProps } from '@/services/camera';
 
-import { analyseVideo } from './analyseVideo';
+import { analyzeVideo } from './analyzeVideo';
 import type { VideoInput } from './playVideoInput';
 
 interface VideoCameraProps extends PoseCameraProps {
@@ -20,7 +20,7 @@ export function VideoCamera({ input, isActive, ...props }: VideoCameraProps): Re
     if (!isActive || videoRef.current === null) return;
     const controller = new AbortController();
     const { signal } = controller;
-    void analyseVideo(videoRef.current, {
+    void analyzeVideo(videoRef.current, {
       input,
       signal,
       getFramesPerSecond,

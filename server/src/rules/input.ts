@@ -32,11 +32,11 @@ const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
 // The zeros of Arabic-Indic, Persian, Devanagari, Bengali, Thai and Burmese number pads.
 const zeroCodePoints = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
 
-function accept<Value>(value: Value): InputResult<Value, never> {
+function acceptValue<Value>(value: Value): InputResult<Value, never> {
   return { isValid: true, value };
 }
 
-function reject<Issue extends string>(issue: Issue): InputResult<never, Issue> {
+function rejectValue<Issue extends string>(issue: Issue): InputResult<never, Issue> {
   return { isValid: false, issue };
 }
 
@@ -60,11 +60,12 @@ function parseName(
   const name = text.trim();
   const codePoints = Array.from(name);
   const hasLoneSurrogate = codePoints.some((codePoint) => LONE_SURROGATE_PATTERN.test(codePoint));
-  if (hasLoneSurrogate || CONTROL_CHARACTER_PATTERN.test(name)) return reject('controlCharacter');
-  if (normalizeText(name) === '') return reject('empty');
-  if (codePoints.length < lengthRange.min) return reject('tooShort');
-  if (codePoints.length > lengthRange.max) return reject('tooLong');
-  return accept(name);
+  if (hasLoneSurrogate || CONTROL_CHARACTER_PATTERN.test(name))
+    return rejectValue('controlCharacter');
+  if (normalizeText(name) === '') return rejectValue('empty');
+  if (codePoints.length < lengthRange.min) return rejectValue('tooShort');
+  if (codePoints.length > lengthRange.max) return rejectValue('tooLong');
+  return acceptValue(name);
 }
 
 export function parseDisplayName(text: string): InputResult<string, NameIssue> {
@@ -77,10 +78,10 @@ export function parseTeamName(text: string): InputResult<string, NameIssue> {
 
 export function parseEmail(text: string): InputResult<string, EmailIssue> {
   const email = normalizeText(text).toLowerCase();
-  if (email === '') return reject('empty');
-  if (email.length > MAX_EMAIL_LENGTH) return reject('tooLong');
-  if (NON_ASCII_PATTERN.test(email)) return reject('unsupportedCharacter');
-  return EMAIL_PATTERN.test(email) ? accept(email) : reject('invalidFormat');
+  if (email === '') return rejectValue('empty');
+  if (email.length > MAX_EMAIL_LENGTH) return rejectValue('tooLong');
+  if (NON_ASCII_PATTERN.test(email)) return rejectValue('unsupportedCharacter');
+  return EMAIL_PATTERN.test(email) ? acceptValue(email) : rejectValue('invalidFormat');
 }
 
 /** Returns a partly typed or pasted code with ASCII digits, and without spaces and hyphens. */
@@ -91,23 +92,23 @@ export function normalizeCode(text: string): string {
 /** Parses a sign-in code or an invite code. The value is a string, to keep leading zeros. */
 export function parseCode(text: string): InputResult<string, CodeIssue> {
   const code = normalizeCode(text);
-  if (code === '') return reject('empty');
-  if (/\D/.test(code)) return reject('notDigits');
-  return code.length === CODE_LENGTH ? accept(code) : reject('wrongLength');
+  if (code === '') return rejectValue('empty');
+  if (/\D/.test(code)) return rejectValue('notDigits');
+  return code.length === CODE_LENGTH ? acceptValue(code) : rejectValue('wrongLength');
 }
 
 export function parseDailyMinMinutes(text: string): InputResult<number, DailyMinMinutesIssue> {
   const digits = normalizeDigits(text);
-  if (digits === '') return reject('empty');
-  if (/\D/.test(digits)) return reject('notWholeNumber');
+  if (digits === '') return rejectValue('empty');
+  if (/\D/.test(digits)) return rejectValue('notWholeNumber');
   const minutes = Number(digits);
-  if (minutes < dailyMinMinutesRange.min) return reject('tooSmall');
-  return minutes > dailyMinMinutesRange.max ? reject('tooLarge') : accept(minutes);
+  if (minutes < dailyMinMinutesRange.min) return rejectValue('tooSmall');
+  return minutes > dailyMinMinutesRange.max ? rejectValue('tooLarge') : acceptValue(minutes);
 }
 
 /** Parses a 24-hour time such as "7:30" to "HH:mm". */
 export function parseReminderTime(text: string): InputResult<string, ReminderTimeIssue> {
   const time = normalizeDigits(text);
   const isTime = /^([01]?\d|2[0-3]):[0-5]\d$/.test(time);
-  return isTime ? accept(time.padStart('HH:mm'.length, '0')) : reject('invalidFormat');
+  return isTime ? acceptValue(time.padStart('HH:mm'.length, '0')) : rejectValue('invalidFormat');
 }

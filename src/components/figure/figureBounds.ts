@@ -3,7 +3,7 @@ import { CHAIR, WALL, type Support } from './movements/movement';
 import { computeSkeleton, limbNames, type FigurePose } from './skeleton';
 
 /** A rectangle, in centimetres, that stands on the floor. */
-export interface FigureBounds {
+interface FigureBounds {
   centerX: number;
   width: number;
   height: number;

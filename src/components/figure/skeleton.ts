@@ -46,7 +46,7 @@ export interface Skeleton extends Record<LimbName, LimbJoints> {
 // Proportions of an adult who is 175 cm tall.
 export const TORSO_CM = 50;
 export const ARM: Hinge = { upperCm: 29, lowerCm: 26, bendSign: -1 };
-export const LEG: Hinge = { upperCm: 43, lowerCm: 42, bendSign: 1 };
+const LEG: Hinge = { upperCm: 43, lowerCm: 42, bendSign: 1 };
 const NECK_OFFSET: Point = { x: 0, y: -55 };
 const HEAD_OFFSET: Point = { x: 0, y: -17 };
 

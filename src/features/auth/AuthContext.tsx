@@ -11,7 +11,7 @@ import type { Profile } from '@/api/types';
 import type { Credentials } from '@/services/services';
 import { useServices } from '@/services/ServicesContext';
 
-export type SignOutReason = 'requested' | 'tokenRejected' | 'accountDeleted';
+type SignOutReason = 'requested' | 'tokenRejected' | 'accountDeleted';
 
 interface AuthState {
   credentials: Credentials | null;

@@ -1,13 +1,10 @@
-import { createAccount, GOAL_SECONDS, TODAY, YESTERDAY } from '@test/progress/createAccount';
-import { flushUpdates, pressButton } from '@test/renderApp';
+import { TODAY, YESTERDAY } from '@test/dates';
+import { createAccount, GOAL_SECONDS } from '@test/progress/createAccount';
+import { flushUpdates, getButton, pressButton } from '@test/renderApp';
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const PATH = '/calendar';
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
 
 function getMonthHeading() {
   return screen.getByRole('heading', { name: /^\w+ \d{4}$/ });

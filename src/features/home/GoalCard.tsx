@@ -27,7 +27,7 @@ interface GoalCardProps {
   progress: Progress | undefined;
 }
 
-function GoalRing({ progress }: GoalCardProps): ReactNode {
+function TodayRing({ progress }: GoalCardProps): ReactNode {
   const size = Math.min(MAX_RING_SIZE, useSafeAreaFrame().height * RING_SIZE_PER_SCREEN_HEIGHT);
   const strokeWidth = size * RING_STROKE_RATIO;
   if (!progress) {
@@ -60,7 +60,7 @@ export function GoalCard({ progress }: GoalCardProps): ReactNode {
   return (
     <Card variant="hero">
       <View style={styles.ring}>
-        <GoalRing progress={progress} />
+        <TodayRing progress={progress} />
       </View>
       <View style={styles.messageRow}>
         {progress?.status === 'goalMet' && <Icon source={CircleCheck} color="success" />}

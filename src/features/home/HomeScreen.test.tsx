@@ -1,14 +1,11 @@
-import { createAccount, GOAL_SECONDS, TODAY, YESTERDAY } from '@test/progress/createAccount';
-import { advanceTime, flushUpdates, pressButton } from '@test/renderApp';
+import { TODAY, YESTERDAY } from '@test/dates';
+import { createAccount, GOAL_SECONDS } from '@test/progress/createAccount';
+import { advanceTime, flushUpdates, getButton, pressButton } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 function getRing() {
   return screen.getByRole('img', { name: /minutes today$/ });
-}
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
 }
 
 describe('the ring', () => {

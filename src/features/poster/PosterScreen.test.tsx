@@ -1,6 +1,7 @@
+import { TODAY, YESTERDAY } from '@test/dates';
 import { loadCanvasKit, readInterBold } from '@test/progress/canvasKit';
 
-import { createAccount, TODAY, YESTERDAY } from '@test/progress/createAccount';
+import { createAccount } from '@test/progress/createAccount';
 import { advanceTime, flushUpdates, pressButton, pressControl } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { PNG } from 'pngjs';

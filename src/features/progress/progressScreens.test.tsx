@@ -1,5 +1,6 @@
 import { addMember, addTeam, removeMember } from '@test/api/fakeTeams';
-import { createAccount, GOAL_SECONDS, TODAY, YESTERDAY } from '@test/progress/createAccount';
+import { TODAY, YESTERDAY } from '@test/dates';
+import { createAccount, GOAL_SECONDS } from '@test/progress/createAccount';
 import { flushUpdates, pressButton } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 

@@ -1,6 +1,7 @@
 import { createTestDevice } from '@test/createTestDevice';
+import { TODAY } from '@test/dates';
 import { pressButton, renderApp } from '@test/renderApp';
-import { renderSession, renderSummary, TODAY } from '@test/session/renderSession';
+import { renderSession, renderSummary } from '@test/session/renderSession';
 import { screen } from '@testing-library/react-native';
 
 test('restores a Summary on the next day, and saves it to the earlier day', async () => {

@@ -13,5 +13,5 @@ export function RestoredSessionScreen(): ReactNode {
   if (draft && draft !== session) setSession(draft);
 
   if (!session) return <Redirect href="/" />;
-  return <SummaryScreen key={session.id} session={session} ending="restored" />;
+  return <SummaryScreen key={session.id} session={session} endReason="restored" />;
 }

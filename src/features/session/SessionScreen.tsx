@@ -38,7 +38,7 @@ function SessionFlow({ exercise }: { exercise: Exercise }): ReactNode {
     return (
       <SummaryScreen
         session={finishedSession}
-        ending={status.canContinue ? 'finished' : 'timeLimit'}
+        endReason={status.canContinue ? 'finished' : 'timeLimit'}
         onKeepGoing={status.canContinue ? () => store.dispatch({ type: 'resume' }) : undefined}
       />
     );

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 
 interface LeaveGuard {
   isLeaving: boolean;
-  /** Lifts the guard and returns to Home. */
+  /** Disables the guard and returns to Home. */
   leave: () => void;
 }
 

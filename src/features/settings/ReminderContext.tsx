@@ -39,7 +39,7 @@ function applyReminder(
   return time === null ? reminders.cancel() : reminders.schedule(time, skippedDate);
 }
 
-/** Keeps the scheduled notifications in step with the profile and with today's check-in. */
+/** Keeps the scheduled notifications in sync with the profile and with today's check-in. */
 export function ReminderProvider({ children }: PropsWithChildren): ReactNode {
   const { lifecycle, reminders } = useServices();
   const { updateProfile } = useSync();

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { addTeam, removeMember, setMinimum } from '@test/api/fakeTeams';
+import { TODAY } from '@test/dates';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
-import {
-  addPendingSession,
-  createTeamFixture,
-  namesInOtherScripts,
-  TODAY,
-} from '@test/team/teamFixture';
+import { addPendingSession, createTeamFixture, namesInOtherScripts } from '@test/team/teamFixture';
 
 const path = '/team';
 

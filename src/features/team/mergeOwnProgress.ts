@@ -27,7 +27,7 @@ function sumMemberSeconds(members: readonly TeamMember[], date: LocalDate): numb
 }
 
 /**
- * Updates `team`, as last read from the server, with what this device knows better: the user's
+ * Updates `team`, as last read from the server, with newer data from this device: the user's
  * pending sessions and the current date, both of which `progress` includes.
  */
 export function mergeOwnProgress(team: Team, progress: Progress | undefined): DisplayedTeam {

@@ -2,13 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import type { TestDevice } from '@test/createTestDevice';
+import { TODAY } from '@test/dates';
 import { advanceTime, flushUpdates, pressButton, pressControl, renderApp } from '@test/renderApp';
-import {
-  addPendingSession,
-  createTeamFixture,
-  listRequestBodies,
-  TODAY,
-} from '@test/team/teamFixture';
+import { addPendingSession, createTeamFixture, listRequestBodies } from '@test/team/teamFixture';
 
 const path = '/team';
 

@@ -4,7 +4,7 @@ import type { Keypoint, PoseFrame } from '../poseFrame';
 import { type Prompt, prompts } from '../prompts';
 
 /** The share of the required joints that must be seen for the body to be in frame. */
-const MIN_SEEN_FRACTION = 0.8;
+const MIN_VISIBLE_FRACTION = 0.8;
 
 /** The model places a joint on the frame's edge up to this fraction of the frame outside it. */
 const EDGE_TOLERANCE_FRACTION = 0.02;
@@ -19,17 +19,17 @@ function findJointFailure(frame: PoseFrame, joint: JointName, keypoint: Keypoint
   if (v < -EDGE_TOLERANCE_FRACTION || v > 1 + EDGE_TOLERANCE_FRACTION) {
     return isLegJoint ? prompts.feetCutOff : prompts.upperBodyCutOff;
   }
-  if (u < -EDGE_TOLERANCE_FRACTION || u > 1 + EDGE_TOLERANCE_FRACTION) return prompts.offCentre;
+  if (u < -EDGE_TOLERANCE_FRACTION || u > 1 + EDGE_TOLERANCE_FRACTION) return prompts.offCenter;
   if (isConfident(keypoint)) return null;
   return isLegJoint ? prompts.legsHidden : prompts.armsHidden;
 }
 
-/** Returns why `body` does not count as in frame when seen in `seenView`, or null. */
+/** Returns why `body` does not count as in frame when seen in `observedView`, or null. */
 export function findFramingFailure(
   definition: ExerciseDefinition,
   frame: PoseFrame,
   body: Body,
-  seenView: CameraView,
+  observedView: CameraView,
 ): Prompt | null {
   const { measuredJoints, supportingJoints } = definition;
   const listFailures = (side: BodySide, joints: readonly JointName[]): Prompt[] =>
@@ -39,9 +39,9 @@ export function findFramingFailure(
   if (measuredFailure) return measuredFailure;
 
   const requiredJoints = [...measuredJoints, ...supportingJoints];
-  const requiredSides = seenView === 'side' ? [body.near] : [body.near, body.far];
+  const requiredSides = observedView === 'side' ? [body.near] : [body.near, body.far];
   const failures = requiredSides.flatMap((side) => listFailures(side, requiredJoints));
   const requiredCount = requiredSides.length * requiredJoints.length;
-  const seenFraction = (requiredCount - failures.length) / requiredCount;
-  return seenFraction >= MIN_SEEN_FRACTION ? null : failures[0];
+  const visibleFraction = (requiredCount - failures.length) / requiredCount;
+  return visibleFraction >= MIN_VISIBLE_FRACTION ? null : failures[0];
 }

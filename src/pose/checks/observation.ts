@@ -26,21 +26,21 @@ export interface Observation {
   view: ViewEstimate | null;
 }
 
-interface BodyJudgement extends Pick<Observation, 'view'> {
+interface BodyEvaluation extends Pick<Observation, 'view'> {
   framingFailure: Prompt | null;
   viewFailure: Prompt | null;
 }
 
-function judgeBody(
+function evaluateBody(
   definition: ExerciseDefinition,
   frame: PoseFrame,
   body: Body,
   view: ViewEstimate,
-): BodyJudgement {
+): BodyEvaluation {
   const viewFailure = findViewFailure(definition.cameraView, view.widthRatio);
   // Standing side-on hides the far limbs. That calls for a turn, not for an out-of-frame prompt.
-  const seenView = viewFailure ? 'side' : definition.cameraView;
-  const framingFailure = findFramingFailure(definition, frame, body, seenView);
+  const observedView = viewFailure ? 'side' : definition.cameraView;
+  const framingFailure = findFramingFailure(definition, frame, body, observedView);
   return framingFailure
     ? { framingFailure, viewFailure: null, view: null }
     : { framingFailure, viewFailure, view };
@@ -57,7 +57,7 @@ export function observeFrame(
 
   const body = frame.keypoints && getBody(frame.keypoints, definition.measuredJoints);
   const { framingFailure, viewFailure, view } = body
-    ? judgeBody(
+    ? evaluateBody(
         definition,
         frame,
         body,

@@ -24,7 +24,7 @@ function createWorkout(exercise: Exercise, options?: FrameOptions) {
     : createReps(exercise, 5, options);
 }
 
-function judgeAtOwnRate(exercise: Exercise, scene: Scene) {
+function evaluateAtOwnRate(exercise: Exercise, scene: Scene) {
   const session = startSession(exercise);
   session.frameIntervalMs = null;
   return session.play(scene).result;
@@ -40,11 +40,11 @@ describe.each<[string, (exercise: Exercise) => Scene]>([
   ['rolled anticlockwise', (exercise) => rollCamera(createWorkout(exercise), -8)],
 ])('%s', (_, createScene) => {
   test.each(repExercises)('counts five reps of %s', (exercise) => {
-    expect(judgeAtOwnRate(exercise, createScene(exercise)).reps).toBe(5);
+    expect(evaluateAtOwnRate(exercise, createScene(exercise)).reps).toBe(5);
   });
 
   test.each(holdExercises)('times 10 s of %s', (exercise) => {
-    expect(judgeAtOwnRate(exercise, createScene(exercise)).effectiveSeconds).toBe(10);
+    expect(evaluateAtOwnRate(exercise, createScene(exercise)).effectiveSeconds).toBe(10);
   });
 });
 
@@ -59,11 +59,11 @@ test.each<[Exercise, number]>([
   ['lunge', 1350],
   ['chairSquat', 1350],
 ])('analyses %s often enough for reps of %i ms', (exercise, repDurationMs) => {
-  expect(judgeAtOwnRate(exercise, createReps(exercise, 20, { repDurationMs })).reps).toBe(20);
+  expect(evaluateAtOwnRate(exercise, createReps(exercise, 20, { repDurationMs })).reps).toBe(20);
 });
 
 test.each(repExercises)('counts no rep of %s at a sixth of its range', (exercise) => {
-  const result = judgeAtOwnRate(exercise, createReps(exercise, 5, { maxDepth: 1 / 6 }));
+  const result = evaluateAtOwnRate(exercise, createReps(exercise, 5, { maxDepth: 1 / 6 }));
 
   expect(result).toMatchObject({ reps: 0, effectiveSeconds: 0 });
 });
@@ -71,7 +71,7 @@ test.each(repExercises)('counts no rep of %s at a sixth of its range', (exercise
 test.each(exercises)('earns nothing for resting in the start pose of %s', (exercise) => {
   const rest = createStill(getExercisePose(exercise, 0), 10_000);
 
-  expect(judgeAtOwnRate(exercise, rest).effectiveSeconds).toBe(0);
+  expect(evaluateAtOwnRate(exercise, rest).effectiveSeconds).toBe(0);
 });
 
 test.each(exercises)('earns nothing in a %s session for any other movement', (exercise) => {
@@ -80,7 +80,7 @@ test.each(exercises)('earns nothing in a %s session for any other movement', (ex
 
   const creditedExercises = exercises
     .filter((other) => toMovement(other) !== toMovement(exercise))
-    .filter((other) => judgeAtOwnRate(exercise, createWorkout(other)).effectiveSeconds > 0);
+    .filter((other) => evaluateAtOwnRate(exercise, createWorkout(other)).effectiveSeconds > 0);
 
   expect(creditedExercises).toEqual([]);
 });

@@ -33,8 +33,8 @@ export function getThighSpreadDegrees({ near, far }: Body): number {
 }
 
 export function toTorsoLengths({ near, far }: Body, lengthPixels: number): number {
-  const shoulderCentre = getMidpoint(near.shoulder, far.shoulder);
-  const torsoPixels = getDistance(shoulderCentre, getMidpoint(near.hip, far.hip));
+  const shoulderCenter = getMidpoint(near.shoulder, far.shoulder);
+  const torsoPixels = getDistance(shoulderCenter, getMidpoint(near.hip, far.hip));
   // A torso that points at the camera has no length.
   return lengthPixels / Math.max(1, torsoPixels);
 }
@@ -62,7 +62,7 @@ export function getHandSetbackTorsos(body: Body): number {
 }
 
 /** Returns the mean of both sides' angles, or the near side's while `farJoint` is hidden. */
-export function averageSeenSides(
+export function averageVisibleSides(
   { near, far }: Body,
   getDegrees: (side: BodySide) => number,
   farJoint: JointName,

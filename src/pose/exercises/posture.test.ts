@@ -11,7 +11,7 @@ import {
   createWalkingPose,
   pikedPlankPose,
   uprightKneelPose,
-  withLegs,
+  replaceLegs,
 } from '@test/poses/customPoses';
 import {
   createCycles,
@@ -74,7 +74,7 @@ test('times a plank on the hands', () => {
 
 test('counts no squat for a 130° knee in a 720×1280 frame', () => {
   const createPose = (depth: number) =>
-    withLegs({ ...standingPoses.side, torsoDegrees: 35 * depth }, [25 * depth, -25 * depth, 0]);
+    replaceLegs({ ...standingPoses.side, torsoDegrees: 35 * depth }, [25 * depth, -25 * depth, 0]);
 
   const session = startSession('squat').play(
     createCycles(createPose, 5, { widthPixels: 720, heightPixels: 1280 }),
@@ -151,7 +151,7 @@ describe.each<[Exercise, string, string, FigurePose]>([
     'Back flat against the wall',
     { ...wallSitPose, torsoDegrees: 30 },
   ],
-  ['wallSit', 'sitting on the floor', 'Slide up the wall', withLegs(wallSitPose, [140, 30, 0])],
+  ['wallSit', 'sitting on the floor', 'Slide up the wall', replaceLegs(wallSitPose, [140, 30, 0])],
 ])('%s session, %s', (exercise, _, expectedText, pose) => {
   test('earns no time', () => {
     expect(startSession(exercise).play(createStill(pose, 6000)).result.effectiveSeconds).toBe(0);

@@ -45,7 +45,7 @@ export type SessionAction =
   | { type: 'finish' };
 
 export type SessionEvent =
-  | { type: 'countdownTick'; secondsLeft: number }
+  | { type: 'countdownTick'; remainingSeconds: number }
   | { type: 'countdownCancelled' }
   /** Sent at the first start and at each resume. */
   | { type: 'started' }

@@ -77,9 +77,9 @@ describe('countdown', () => {
     const session = openSetup('squat').play(standSideOn(7000));
 
     expect(session.listEvents('countdownTick')).toMatchObject([
-      { secondsLeft: 3, timestampMs: 3000 },
-      { secondsLeft: 2, timestampMs: 4000 },
-      { secondsLeft: 1, timestampMs: 5000 },
+      { remainingSeconds: 3, timestampMs: 3000 },
+      { remainingSeconds: 2, timestampMs: 4000 },
+      { remainingSeconds: 1, timestampMs: 5000 },
     ]);
   });
 

@@ -32,7 +32,7 @@ export function getCountdownSeconds(remainingMs: number): number {
 export function startCountdown(state: SessionState): SessionTransition {
   return {
     state: { ...state, stage: { phase: 'countdown', remainingMs: COUNTDOWN_MS } },
-    events: [{ type: 'countdownTick', secondsLeft: getCountdownSeconds(COUNTDOWN_MS) }],
+    events: [{ type: 'countdownTick', remainingSeconds: getCountdownSeconds(COUNTDOWN_MS) }],
   };
 }
 
@@ -56,10 +56,10 @@ export function advanceCountdown(
   const remainingMs = previousRemainingMs - observation.elapsedMs;
   if (remainingMs <= 0) return startRunning(state);
 
-  const secondsLeft = getCountdownSeconds(remainingMs);
-  const hasTicked = secondsLeft < getCountdownSeconds(previousRemainingMs);
+  const remainingSeconds = getCountdownSeconds(remainingMs);
+  const hasTicked = remainingSeconds < getCountdownSeconds(previousRemainingMs);
   return {
     state: { ...state, stage: { phase: 'countdown', remainingMs } },
-    events: hasTicked ? [{ type: 'countdownTick', secondsLeft }] : [],
+    events: hasTicked ? [{ type: 'countdownTick', remainingSeconds }] : [],
   };
 }

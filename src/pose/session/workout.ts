@@ -40,7 +40,7 @@ export interface WorkoutStep extends Pick<MovementResult, 'earnedMs' | 'isRepCom
   firedPrompt: Prompt | null;
 }
 
-function judgeMovement(
+function evaluateMovement(
   definition: ExerciseDefinition,
   { counter, timer }: Workout,
   observation: Observation,
@@ -56,7 +56,7 @@ export function advanceWorkout(
   workout: Workout,
   observation: Observation,
 ): WorkoutStep {
-  const { counter, timer, earnedMs, isRepCompleted, isCounting, failure } = judgeMovement(
+  const { counter, timer, earnedMs, isRepCompleted, isCounting, failure } = evaluateMovement(
     definition,
     workout,
     observation,

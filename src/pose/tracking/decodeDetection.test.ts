@@ -19,15 +19,15 @@ test.each([
 ])('places anchor %i at (%i, %i)', (anchorIndex, x, y) => {
   const region = decodeDetection(createDetectorOutputs({ anchorIndex }), squareRegion);
 
-  expect(region?.centre).toEqual({ x: expect.closeTo(x), y: expect.closeTo(y) });
+  expect(region?.center).toEqual({ x: expect.closeTo(x), y: expect.closeTo(y) });
 });
 
 test('removes the letterbox of a portrait frame', () => {
   const inputRegion = getFrameRegion({ widthPixels: 200, heightPixels: 448 });
 
-  const region = decodeDetection(createDetectorOutputs({ hipCentre: [10, 20] }), inputRegion);
+  const region = decodeDetection(createDetectorOutputs({ hipCenter: [10, 20] }), inputRegion);
 
-  expect(region?.centre).toEqual({ x: expect.closeTo(120), y: expect.closeTo(264) });
+  expect(region?.center).toEqual({ x: expect.closeTo(120), y: expect.closeTo(264) });
 });
 
 test('rotates and sizes the region to a body that lies with its head to the right', () => {

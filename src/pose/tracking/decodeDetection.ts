@@ -11,7 +11,7 @@ const ANCHOR_GRIDS = [
 ];
 
 const VALUES_PER_ANCHOR = 12;
-const HIP_CENTRE_OFFSET = 4;
+const HIP_CENTER_OFFSET = 4;
 const SCALE_POINT_OFFSET = 6;
 
 /** A probability of 0.5, which is MediaPipe's default. */
@@ -62,5 +62,5 @@ export function decodeDetection(outputs: ArrayBuffer[], inputRegion: Region): Re
       anchor.y + values[index + 1] / DETECTOR_INPUT_SIZE_PIXELS,
     );
   };
-  return getBodyRegion(readPoint(HIP_CENTRE_OFFSET), readPoint(SCALE_POINT_OFFSET));
+  return getBodyRegion(readPoint(HIP_CENTER_OFFSET), readPoint(SCALE_POINT_OFFSET));
 }

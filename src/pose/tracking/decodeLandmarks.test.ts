@@ -20,7 +20,7 @@ test('converts the visibility logit to a probability', () => {
 });
 
 test('maps keypoints from a rotated, scaled region to the frame', () => {
-  const region = { centre: { x: 200, y: 100 }, sizePixels: 128, rotationRadians: Math.PI / 2 };
+  const region = { center: { x: 200, y: 100 }, sizePixels: 128, rotationRadians: Math.PI / 2 };
 
   const pose = decodeLandmarks(createLandmarkOutputs({ nose: [148, 28] }), region);
 
@@ -43,7 +43,7 @@ test('derives the next region from the alignment points', () => {
   const pose = decodeLandmarks(createLandmarkOutputs({ scalePoint: [128, 64] }), identityRegion);
 
   expect(pose?.bodyRegion).toEqual({
-    centre: { x: 128, y: 128 },
+    center: { x: 128, y: 128 },
     sizePixels: 160,
     rotationRadians: 0,
   });

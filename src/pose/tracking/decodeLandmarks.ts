@@ -13,7 +13,7 @@ const VALUES_PER_LANDMARK = 5;
 const VISIBILITY_OFFSET = 3;
 
 const KEYPOINT_COUNT = 33;
-const HIP_CENTRE_INDEX = 33;
+const HIP_CENTER_INDEX = 33;
 const SCALE_POINT_INDEX = 34;
 
 const HEATMAP_SIZE_CELLS = 64;
@@ -33,12 +33,12 @@ interface DecodedPose {
 /** Moves `point`, 0 to 1 across the input, to the centroid of the heatmap window around it. */
 function refineWithHeatmap(point: Point, heatmap: Float32Array, landmarkIndex: number): Point {
   'worklet';
-  const centreColumn = Math.floor(point.x * HEATMAP_SIZE_CELLS);
-  const centreRow = Math.floor(point.y * HEATMAP_SIZE_CELLS);
-  const firstColumn = Math.max(0, centreColumn - HEATMAP_WINDOW_RADIUS_CELLS);
-  const lastColumn = Math.min(HEATMAP_SIZE_CELLS - 1, centreColumn + HEATMAP_WINDOW_RADIUS_CELLS);
-  const firstRow = Math.max(0, centreRow - HEATMAP_WINDOW_RADIUS_CELLS);
-  const lastRow = Math.min(HEATMAP_SIZE_CELLS - 1, centreRow + HEATMAP_WINDOW_RADIUS_CELLS);
+  const centerColumn = Math.floor(point.x * HEATMAP_SIZE_CELLS);
+  const centerRow = Math.floor(point.y * HEATMAP_SIZE_CELLS);
+  const firstColumn = Math.max(0, centerColumn - HEATMAP_WINDOW_RADIUS_CELLS);
+  const lastColumn = Math.min(HEATMAP_SIZE_CELLS - 1, centerColumn + HEATMAP_WINDOW_RADIUS_CELLS);
+  const firstRow = Math.max(0, centerRow - HEATMAP_WINDOW_RADIUS_CELLS);
+  const lastRow = Math.min(HEATMAP_SIZE_CELLS - 1, centerRow + HEATMAP_WINDOW_RADIUS_CELLS);
 
   let weightSum = 0;
   let columnSum = 0;
@@ -83,6 +83,6 @@ export function decodeLandmarks(outputs: ArrayBuffer[], inputRegion: Region): De
   }
   return {
     keypoints: landmarks.slice(0, KEYPOINT_COUNT),
-    bodyRegion: getBodyRegion(landmarks[HIP_CENTRE_INDEX], landmarks[SCALE_POINT_INDEX]),
+    bodyRegion: getBodyRegion(landmarks[HIP_CENTER_INDEX], landmarks[SCALE_POINT_INDEX]),
   };
 }

@@ -52,7 +52,7 @@ test('samples any region where mapToFrame places it, leaving nothing of the prev
   // The offset keeps samples off the pixel boundaries, where rounding could go either way.
   const coordinate = fc.integer({ min: -5, max: 14 }).map((value) => value + 0.137);
   const anyRegion = fc.record({
-    centre: fc.record({ x: coordinate, y: coordinate }),
+    center: fc.record({ x: coordinate, y: coordinate }),
     sizePixels: fc.integer({ min: 0, max: 20 }),
     rotationRadians: fc.integer({ min: -12, max: 12 }).map((step) => (step * Math.PI) / 12),
   });

@@ -11,12 +11,12 @@ const image = {
 };
 
 const person = createDetectorOutputs();
-const nobody = createDetectorOutputs({ logit: -5 });
+const emptyDetectorOutputs = createDetectorOutputs({ logit: -5 });
 const pose = createLandmarkOutputs();
 const noPose = createLandmarkOutputs({ probability: 0 });
 
 /** Analyses one frame, answering the model runs with `outputsByRun` in order. */
-function analyseFrame(tracker: PoseTracker, ...outputsByRun: ArrayBuffer[][]) {
+function analyzeFrame(tracker: PoseTracker, ...outputsByRun: ArrayBuffer[][]) {
   const runModel = jest.fn();
   outputsByRun.forEach((outputs) => runModel.mockReturnValueOnce(outputs));
   const frame = trackPose(tracker, image, runModel);
@@ -25,44 +25,44 @@ function analyseFrame(tracker: PoseTracker, ...outputsByRun: ArrayBuffer[][]) {
 
 function createLockedTracker() {
   const tracker = createPoseTracker();
-  analyseFrame(tracker, person, pose, pose);
+  analyzeFrame(tracker, person, pose, pose);
   return tracker;
 }
 
 test('runs only the detector on an empty room', () => {
-  expect(analyseFrame(createPoseTracker(), nobody)).toMatchObject({
+  expect(analyzeFrame(createPoseTracker(), emptyDetectorOutputs)).toMatchObject({
     modelNames: ['detector'],
     frame: { keypoints: null },
   });
 });
 
 test('measures the light when nobody is detected', () => {
-  expect(analyseFrame(createPoseTracker(), nobody).frame.meanLuma).toBeCloseTo(80);
+  expect(analyzeFrame(createPoseTracker(), emptyDetectorOutputs).frame.meanLuma).toBeCloseTo(80);
 });
 
 test('skips the detector while a person is tracked', () => {
-  expect(analyseFrame(createLockedTracker(), pose).modelNames).toEqual(['landmarks']);
+  expect(analyzeFrame(createLockedTracker(), pose).modelNames).toEqual(['landmarks']);
 });
 
 test('finds a lost person again within the same frame', () => {
-  expect(analyseFrame(createLockedTracker(), noPose, person, pose, pose)).toMatchObject({
+  expect(analyzeFrame(createLockedTracker(), noPose, person, pose, pose)).toMatchObject({
     modelNames: ['landmarks', 'detector', 'landmarks', 'landmarks'],
     frame: { keypoints: expect.any(Array) },
   });
 });
 
 test('reports nobody when the landmark model rejects a detection', () => {
-  expect(analyseFrame(createPoseTracker(), person, noPose).frame.keypoints).toBeNull();
+  expect(analyzeFrame(createPoseTracker(), person, noPose).frame.keypoints).toBeNull();
 });
 
 test('estimates a newly detected pose a second time', () => {
-  const { modelNames } = analyseFrame(createPoseTracker(), person, pose, pose);
+  const { modelNames } = analyzeFrame(createPoseTracker(), person, pose, pose);
 
   expect(modelNames).toEqual(['detector', 'landmarks', 'landmarks']);
 });
 
 test('does not detect again when the second estimate fails', () => {
-  expect(analyseFrame(createPoseTracker(), person, pose, noPose).frame.keypoints).toBeNull();
+  expect(analyzeFrame(createPoseTracker(), person, pose, noPose).frame.keypoints).toBeNull();
 });
 
 test('names the expected length when given RGBA pixels', () => {

@@ -3,7 +3,7 @@ import type { ImageSize } from './sourceImage';
 
 /** The rotated square of the frame that a model receives as its input. */
 export interface Region {
-  centre: Point;
+  center: Point;
   sizePixels: number;
   /** Clockwise angle from the frame's up direction to the region's. */
   rotationRadians: number;
@@ -16,19 +16,19 @@ const REGION_SIZE_IN_BODY_RADII = 2.5;
 export function getFrameRegion(size: ImageSize): Region {
   'worklet';
   return {
-    centre: { x: size.widthPixels / 2, y: size.heightPixels / 2 },
+    center: { x: size.widthPixels / 2, y: size.heightPixels / 2 },
     sizePixels: Math.max(size.widthPixels, size.heightPixels),
     rotationRadians: 0,
   };
 }
 
 /** Returns the region in which the body is upright, from BlazePose's two alignment points. */
-export function getBodyRegion(hipCentre: Point, scalePoint: Point): Region {
+export function getBodyRegion(hipCenter: Point, scalePoint: Point): Region {
   'worklet';
-  const offsetX = scalePoint.x - hipCentre.x;
-  const offsetY = scalePoint.y - hipCentre.y;
+  const offsetX = scalePoint.x - hipCenter.x;
+  const offsetY = scalePoint.y - hipCenter.y;
   return {
-    centre: { x: hipCentre.x, y: hipCentre.y },
+    center: { x: hipCenter.x, y: hipCenter.y },
     sizePixels: REGION_SIZE_IN_BODY_RADII * Math.hypot(offsetX, offsetY),
     rotationRadians: Math.atan2(offsetX, -offsetY),
   };
@@ -42,7 +42,7 @@ export function mapToFrame(region: Region, u: number, v: number): Point {
   const offsetX = (u - 0.5) * region.sizePixels;
   const offsetY = (v - 0.5) * region.sizePixels;
   return {
-    x: region.centre.x + cosine * offsetX - sine * offsetY,
-    y: region.centre.y + sine * offsetX + cosine * offsetY,
+    x: region.center.x + cosine * offsetX - sine * offsetY,
+    y: region.center.y + sine * offsetX + cosine * offsetY,
   };
 }

@@ -1,5 +1,6 @@
 import { addDays, DAY_MS } from '@rules/localDate';
-import { createSyncFixture, TODAY } from '@test/sync/createSyncFixture';
+import { TODAY } from '@test/dates';
+import { createSyncFixture } from '@test/sync/createSyncFixture';
 import { readOwnData } from '@test/sync/ownData';
 
 import { getMonthQuery, getPointsQuery, getProgressQuery } from './queries';

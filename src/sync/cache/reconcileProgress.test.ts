@@ -1,6 +1,7 @@
 import { addDays, listDatesEndingAt } from '@rules/localDate';
 import { buildSession } from '@test/api/buildSession';
-import { createSyncFixture, TODAY, YESTERDAY } from '@test/sync/createSyncFixture';
+import { TODAY, YESTERDAY } from '@test/dates';
+import { createSyncFixture } from '@test/sync/createSyncFixture';
 import { fetchOwnData, readOwnData } from '@test/sync/ownData';
 
 import { getProgressQuery } from './queries';

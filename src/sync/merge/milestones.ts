@@ -2,7 +2,7 @@ import type { Milestone } from '@/api/types';
 
 import { excludeKnownIds, sortBy } from '../lists';
 
-/** Returns both lists as one, newest first. The server's version of a milestone stands. */
+/** Merges both lists, newest first. The server's version of a milestone takes precedence. */
 export function mergeMilestones(
   serverMilestones: readonly Milestone[],
   pendingMilestones: readonly Milestone[],

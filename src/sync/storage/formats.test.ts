@@ -1,4 +1,5 @@
-import { createSyncFixture, TODAY } from '@test/sync/createSyncFixture';
+import { TODAY } from '@test/dates';
+import { createSyncFixture } from '@test/sync/createSyncFixture';
 import { readOwnData } from '@test/sync/ownData';
 // Rows as version 1 wrote them. Never edit this file: a new version gets a file of its own.
 import version1Rows from '@test/sync/storageVersion1.json';

@@ -70,11 +70,11 @@ export const wallSit: Movement = {
     }),
 };
 
-const WALL_PUSH_UP_WRIST_X = 42.5;
+const WALL_PUSH_UP_WRIST_X_CM = 42.5;
 
 export const wallPushUp: Movement = {
   transitionMs: 1100,
-  support: { kind: 'wall', x: WALL_PUSH_UP_WRIST_X + WRIST_HEIGHT_CM + WALL.thicknessCm / 2 },
+  support: { kind: 'wall', x: WALL_PUSH_UP_WRIST_X_CM + WRIST_HEIGHT_CM + WALL.thicknessCm / 2 },
   // In the end pose the arms fold out of sight against the torso.
   stillDepth: 0.45,
   createPose(depth) {
@@ -83,8 +83,8 @@ export const wallPushUp: Movement = {
       anchor: anchorRightFoot(-44),
       torsoDegrees: leanDegrees,
       headDegrees: leanDegrees - 6,
-      rightArm: { target: { x: WALL_PUSH_UP_WRIST_X, y: -132 }, extremityDegrees: 180 },
-      leftArm: { target: { x: WALL_PUSH_UP_WRIST_X, y: -137 }, extremityDegrees: 180 },
+      rightArm: { target: { x: WALL_PUSH_UP_WRIST_X_CM, y: -132 }, extremityDegrees: 180 },
+      leftArm: { target: { x: WALL_PUSH_UP_WRIST_X_CM, y: -137 }, extremityDegrees: 180 },
       rightLeg: [-leanDegrees, -leanDegrees, 0],
       leftLeg: plantFoot(-42),
     });

@@ -32,9 +32,9 @@ describe('permission', () => {
   test.each([
     ['granted', 'Getting ready to count'],
     ['denied', 'Camera access is off'],
-  ] as const)('follows the answer %s with "%s"', async (answer, expectedText) => {
+  ] as const)('follows the result %s with "%s"', async (permissionStatus, expectedText) => {
     const { device } = await renderWithPermission('undetermined');
-    device.services.cameraPermission.request.mockResolvedValue(answer);
+    device.services.cameraPermission.request.mockResolvedValue(permissionStatus);
 
     await pressButton('Continue');
 

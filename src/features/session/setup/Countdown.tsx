@@ -8,13 +8,18 @@ import { Pop } from '../Pop';
 
 const DISC_SIZE = 176;
 
-export function Countdown({ secondsLeft }: { secondsLeft: number }): ReactNode {
+export function Countdown({ remainingSeconds }: { remainingSeconds: number }): ReactNode {
   const styles = useStyles(createStyles);
   return (
-    <Pop trigger={secondsLeft} peakScale={1.25}>
-      <View accessible role="timer" aria-label={`Starting in ${secondsLeft}`} style={styles.disc}>
+    <Pop trigger={remainingSeconds} peakScale={1.25}>
+      <View
+        accessible
+        role="timer"
+        aria-label={`Starting in ${remainingSeconds}`}
+        style={styles.disc}
+      >
         <Text variant="timer" color="onSuccess" isCentered style={styles.digit}>
-          {secondsLeft}
+          {remainingSeconds}
         </Text>
       </View>
     </Pop>

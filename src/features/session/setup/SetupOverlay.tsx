@@ -60,7 +60,9 @@ export function SetupOverlay({ exercise, status, camera }: SetupOverlayProps): R
             {getHint(status)}
           </Text>
         </Scrim>
-        {status.countdownSeconds !== null && <Countdown secondsLeft={status.countdownSeconds} />}
+        {status.countdownSeconds !== null && (
+          <Countdown remainingSeconds={status.countdownSeconds} />
+        )}
       </>
     );
   }
@@ -85,7 +87,7 @@ export function SetupOverlay({ exercise, status, camera }: SetupOverlayProps): R
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    hint: { paddingHorizontal: spacing.xxxl },
+    hint: { paddingHorizontal: spacing.xxl },
     cover: { ...StyleSheet.absoluteFill, backgroundColor: palette.screen },
     coverContent: { flexGrow: 1, paddingHorizontal: layout.gutter, paddingVertical: spacing.xs },
     coverFade: { height: spacing.md, marginTop: -spacing.md },

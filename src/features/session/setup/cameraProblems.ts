@@ -8,7 +8,7 @@ import type { IconSource } from '@/components/Icon';
 import type { CameraStatus } from '../camera/useCamera';
 
 /** A reason why there is no picture, and the action of `Camera` that can resolve it. */
-export interface CameraProblem {
+interface CameraProblem {
   icon: IconSource;
   title: string;
   message: string;

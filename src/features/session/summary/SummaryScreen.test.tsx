@@ -1,12 +1,12 @@
 import { createTestDevice } from '@test/createTestDevice';
+import { TODAY } from '@test/dates';
 import { advanceTime, pressButton } from '@test/renderApp';
 import { createActivityFrame } from '@test/session/activityFrames';
 import {
-  goBack,
+  dispatchBackAction,
   renderSession,
   renderSetup,
   renderSummary,
-  TODAY,
 } from '@test/session/renderSession';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -177,7 +177,7 @@ describe('Discard', () => {
   test('is what the back gesture asks about', async () => {
     await renderSummary(40);
 
-    await goBack();
+    await dispatchBackAction();
 
     expect(screen.getByText('Discard this workout?')).toBeVisible();
     expect(screen).toHavePathname('/session/plank');

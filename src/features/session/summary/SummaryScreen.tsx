@@ -19,7 +19,7 @@ import { ResultCard } from './ResultCard';
 import { SessionStats } from './SessionStats';
 import { SummaryActions } from './SummaryActions';
 
-const titlesByEnding = {
+const titlesByEndReason = {
   finished: 'Nice work',
   timeLimit: 'What a workout',
   restored: 'Welcome back',
@@ -27,12 +27,12 @@ const titlesByEnding = {
 
 interface SummaryScreenProps {
   session: NewSession;
-  ending: keyof typeof titlesByEnding;
+  endReason: keyof typeof titlesByEndReason;
   /** Undefined when the session cannot be continued. */
   onKeepGoing?: () => void;
 }
 
-export function SummaryScreen({ session, ending, onKeepGoing }: SummaryScreenProps): ReactNode {
+export function SummaryScreen({ session, endReason, onKeepGoing }: SummaryScreenProps): ReactNode {
   const { clock } = useServices();
   const today = useToday();
   const possibleOutcome = useSessionOutcome(session);
@@ -45,16 +45,16 @@ export function SummaryScreen({ session, ending, onKeepGoing }: SummaryScreenPro
       header={
         <Header
           overline={`${exerciseGuides[session.exercise].name} · ${startDate} ${startTime}`}
-          title={canSave ? titlesByEnding[ending] : 'A little short'}
+          title={canSave ? titlesByEndReason[endReason] : 'A little short'}
           trailing={<ExerciseFigure exercise={session.exercise} size={48} />}
         />
       }
       footer={<SummaryActions session={session} canSave={canSave} onKeepGoing={onKeepGoing} />}
     >
-      {ending === 'restored' && (
+      {endReason === 'restored' && (
         <Notice icon={History} message="The app closed, but we kept your workout." />
       )}
-      {ending === 'timeLimit' && <Notice message="Workouts end after 4 hours." />}
+      {endReason === 'timeLimit' && <Notice message="Workouts end after 4 hours." />}
       <ResultCard session={session} dailyRecord={outcome?.dailyRecord} />
       <SessionStats session={session} pointsEntries={outcome?.pointsEntries ?? []} />
       <SectionHeader title="Prompts" />

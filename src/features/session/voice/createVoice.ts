@@ -9,7 +9,7 @@ export type SpeechPriority = keyof typeof priorityRanks;
 const START_DELAY_MS = 400;
 const CHARACTER_DURATION_MS = 80;
 
-export interface Voice {
+interface Voice {
   /** Speaks `text` at once, or drops it while an utterance of a higher priority is in progress. */
   speak(text: string, priority: SpeechPriority): void;
   stop(): void;

@@ -25,7 +25,7 @@ export function getEventCue(event: SessionEvent): Cue {
     case 'holdMark':
       return { text: formatSpokenDuration(event.heldSeconds), priority: 'count' };
     case 'countdownTick':
-      return { text: String(event.secondsLeft), priority: 'prompt', haptic: 'selection' };
+      return { text: String(event.remainingSeconds), priority: 'prompt', haptic: 'selection' };
     case 'countdownCancelled':
       return { text: 'Hold on', priority: 'prompt', haptic: 'warning' };
     case 'started':

@@ -1,5 +1,5 @@
 import { advanceTime, pressButton } from '@test/renderApp';
-import { goBack, renderSession } from '@test/session/renderSession';
+import { dispatchBackAction, renderSession } from '@test/session/renderSession';
 import { screen } from '@testing-library/react-native';
 
 async function renderPlankOf40Seconds() {
@@ -101,7 +101,7 @@ describe('the back gesture', () => {
   test('pauses and asks', async () => {
     await renderPlankOf40Seconds();
 
-    await goBack();
+    await dispatchBackAction();
 
     expect(screen.getByText('Leave this workout?')).toBeVisible();
     expectPauseAt40Seconds();
@@ -110,18 +110,18 @@ describe('the back gesture', () => {
   test.each([
     ['Finish workout', 'Nice work'],
     ['Keep going', 'In frame'],
-  ])('offers "%s"', async (answer, expectedText) => {
+  ])('offers "%s"', async (buttonName, expectedText) => {
     await renderPlankOf40Seconds();
-    await goBack();
+    await dispatchBackAction();
 
-    await pressButton(answer);
+    await pressButton(buttonName);
 
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
   test('discards the session and its draft on request', async () => {
     const { relaunchApp } = await renderPlankOf40Seconds();
-    await goBack();
+    await dispatchBackAction();
 
     await pressButton('Discard workout');
     expect(screen).toHavePathname('/');

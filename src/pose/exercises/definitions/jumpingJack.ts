@@ -1,12 +1,13 @@
 import { createCue } from '../../prompts';
 import type { Measure, RepDefinition } from '../exerciseDefinition';
-import { averageSeenSides, getShoulderDegrees, getStanceWidthTorsos } from '../measures';
+import { averageVisibleSides, getShoulderDegrees, getStanceWidthTorsos } from '../measures';
 import { standingTallRule } from '../sharedRules';
 
 /** A jump widens the stance by 0.8 torsos or more, and a step to the side by 0.4. */
 const MIN_STANCE_WIDENING_TORSOS = 0.25;
 
-const getArmRaiseDegrees: Measure = (body) => averageSeenSides(body, getShoulderDegrees, 'elbow');
+const getArmRaiseDegrees: Measure = (body) =>
+  averageVisibleSides(body, getShoulderDegrees, 'elbow');
 
 export const jumpingJack: RepDefinition = {
   mode: 'reps',

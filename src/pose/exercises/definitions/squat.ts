@@ -1,6 +1,6 @@
 import { createCue } from '../../prompts';
 import type { Measure, RepDefinition } from '../exerciseDefinition';
-import { averageSeenSides, getHipDegrees, getKneeDegrees } from '../measures';
+import { averageVisibleSides, getHipDegrees, getKneeDegrees } from '../measures';
 import {
   chestUpRule,
   createHipDropRule,
@@ -16,7 +16,7 @@ const MIN_HIP_DROP_TORSOS = 0.08;
 const MAX_END_HIP_DEGREES = 130;
 
 /** Seen obliquely, the near thigh is foreshortened, and the far leg is visible to correct it. */
-const getSeenKneeDegrees: Measure = (body) => averageSeenSides(body, getKneeDegrees, 'knee');
+const getVisibleKneeDegrees: Measure = (body) => averageVisibleSides(body, getKneeDegrees, 'knee');
 
 export const squat: RepDefinition = {
   mode: 'reps',
@@ -25,7 +25,7 @@ export const squat: RepDefinition = {
   supportingJoints: ['shoulder'],
   framesPerSecond: 5,
   posture: [chestUpRule],
-  measures: [getSeenKneeDegrees],
+  measures: [getVisibleKneeDegrees],
   startThreshold: 140,
   rangeLimit: 'atMost',
   rangeThreshold: 110,

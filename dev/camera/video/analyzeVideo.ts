@@ -18,7 +18,7 @@ function getFailureStatus(error: unknown): PoseCameraStatus {
 }
 
 /** Plays `input` in `video` and runs the real pose models on its frames until `signal` aborts. */
-export async function analyseVideo(
+export async function analyzeVideo(
   video: HTMLVideoElement,
   options: AnalysisOptions,
 ): Promise<void> {
