@@ -36,6 +36,9 @@ function createComponentProject(displayName, { watchPlugins: _watchPlugins, ...p
 
 module.exports = {
   testTimeout: 60_000,
+  // By default, 2 cores run all files in one process, whose heap grows with each app that it loads.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'logic',
