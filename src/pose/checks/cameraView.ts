@@ -1,7 +1,7 @@
 import type { Body } from '../body';
 import type { CameraView } from '../exercises/exerciseDefinition';
 import { toTorsoLengths } from '../exercises/measures';
-import { isTorsoUpright } from '../exercises/sharedRules';
+import { isTorsoUpright } from '../exercises/commonRules';
 import { getDistance } from '../geometry';
 import { type Prompt, prompts } from '../prompts';
 

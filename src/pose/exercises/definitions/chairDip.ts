@@ -3,7 +3,7 @@ import { getTiltDegrees } from '../../geometry';
 import { createCue } from '../../prompts';
 import type { RepDefinition } from '../exerciseDefinition';
 import { getNearElbowDegrees, getHandSetbackTorsos } from '../measures';
-import { goLowerCue, isTorsoUpright, shoulderDropRule, straightenArmsCue } from '../sharedRules';
+import { goLowerCue, isTorsoUpright, shoulderDropRule, straightenArmsCue } from '../commonRules';
 
 /** Straight legs slope 45° from vertical at the top of a dip, and standing ones under 15°. */
 const MIN_THIGH_TILT_DEGREES = 25;

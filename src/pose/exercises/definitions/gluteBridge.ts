@@ -3,7 +3,7 @@ import { getHeightAboveLine } from '../../geometry';
 import { createCue } from '../../prompts';
 import type { RepDefinition } from '../exerciseDefinition';
 import { getHeightTorsos, getHipDegrees, getKneeDegrees } from '../measures';
-import { isTorsoUpright } from '../sharedRules';
+import { isTorsoUpright } from '../commonRules';
 
 /** With the feet planted the knees open to about 100° at the top. */
 const MAX_KNEE_DEGREES = 135;

@@ -2,7 +2,7 @@ import type { Body } from '../../body';
 import { createCue } from '../../prompts';
 import type { Measure, RepDefinition } from '../exerciseDefinition';
 import { getHeightTorsos, getHipDegrees, getKneeDegrees, getThighSpreadDegrees } from '../measures';
-import { standingTallRule } from '../sharedRules';
+import { standingTallRule } from '../commonRules';
 
 /** With one knee raised the thighs are 45° or more apart. In a squat they are within 25°. */
 const MIN_THIGH_SPREAD_DEGREES = 35;

@@ -1,7 +1,7 @@
 import { createCue } from '../../prompts';
 import type { Measure, RepDefinition } from '../exerciseDefinition';
 import { averageVisibleSides, getShoulderDegrees, getStanceWidthTorsos } from '../measures';
-import { standingTallRule } from '../sharedRules';
+import { standingTallRule } from '../commonRules';
 
 /** A jump widens the stance by 0.8 torsos or more, and a step to the side by 0.4. */
 const MIN_STANCE_WIDENING_TORSOS = 0.25;

@@ -7,7 +7,7 @@ import {
   goLowerCue,
   isSplitStance,
   standUpCue,
-} from '../sharedRules';
+} from '../commonRules';
 
 /** A lunge lowers the hips by 0.5 torsos or more, and running on the spot by up to 0.28. */
 const MIN_HIP_DROP_TORSOS = 0.3;

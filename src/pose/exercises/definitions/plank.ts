@@ -3,7 +3,7 @@ import { getAngleDegrees, getHeightAboveLine, getTiltDegrees } from '../../geome
 import { createCue } from '../../prompts';
 import type { HoldDefinition } from '../exerciseDefinition';
 import { getKneeDegrees, toTorsoLengths } from '../measures';
-import { isTorsoUpright } from '../sharedRules';
+import { isTorsoUpright } from '../commonRules';
 
 /** On forearms or hands the upper arm is within 30° of vertical. Lying down it is horizontal. */
 const MAX_UPPER_ARM_TILT_DEGREES = 45;

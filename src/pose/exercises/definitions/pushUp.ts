@@ -1,7 +1,7 @@
 import { createCue } from '../../prompts';
 import type { RepDefinition } from '../exerciseDefinition';
 import { getNearElbowDegrees, getHipDegrees, getTorsoTiltDegrees } from '../measures';
-import { goLowerCue, shoulderDropRule, straightenArmsCue } from '../sharedRules';
+import { goLowerCue, shoulderDropRule, straightenArmsCue } from '../commonRules';
 
 /** The top of a knee push-up leans 55°, or 45° seen obliquely. A wall push-up leans up to 30°. */
 const MIN_TORSO_TILT_DEGREES = 35;

@@ -7,7 +7,7 @@ import {
   goLowerCue,
   isSplitStance,
   standUpCue,
-} from '../sharedRules';
+} from '../commonRules';
 
 /** Sitting down on a high seat, seen obliquely, lowers the hips by as little as 0.2 torsos. */
 const MIN_HIP_DROP_TORSOS = 0.08;

@@ -9,7 +9,7 @@ import {
   getKneeDegrees,
   toTorsoLengths,
 } from '../measures';
-import { isTorsoUpright, straightenArmsCue } from '../sharedRules';
+import { isTorsoUpright, straightenArmsCue } from '../commonRules';
 
 /** The hips and knees of a straight body measure 170° or more. */
 const MIN_STRAIGHT_JOINT_DEGREES = 145;

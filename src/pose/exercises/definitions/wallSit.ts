@@ -3,7 +3,7 @@ import { getTiltDegrees } from '../../geometry';
 import { createCue } from '../../prompts';
 import type { HoldDefinition } from '../exerciseDefinition';
 import { getHandSetbackTorsos, getKneeDegrees } from '../measures';
-import { isSplitStance } from '../sharedRules';
+import { isSplitStance } from '../commonRules';
 
 /**
  * With the back on a wall, the line from hip to ear is within 9° of vertical. Someone hunched or
